@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { CurrencyField } from "@/components/settings/currency-field";
+import { SetupIntro } from "@/components/settings/setup-intro";
+import { Button } from "@/components/ui/button";
+import { Screen, useScrollPadding } from "@/components/ui/screen";
+import { useCreateProfile, useSettings, useSetupCurrencyCode } from "@/hooks/use-settings";
+
+export default function SetupRoute(): ReactElement {
+  const { theme, largeText } = useSettings();
+  const currencyCode = useSetupCurrencyCode();
+  const createProfile = useCreateProfile();
+  return (
+    <Screen>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flexGrow: 1, gap: 20, paddingTop: 36, ...useScrollPadding() }}
+      >
+        <SetupIntro />
+        <CurrencyField
+          currencyCode={currencyCode}
+          onPress={() => router.navigate("/setup/currency")}
+        />
+        <View className="mt-auto">
+          <Button label="Start" onPress={() => createProfile({ currencyCode, theme, largeText })} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { PurchaseDatePicker } from "@/components/items/purchase-date-picker";
+import { Divider } from "@/components/ui/card";
+import {
+  ArrowDownAZIcon,
+  CalendarIcon,
+  RepeatIcon,
+  SlidersHorizontalIcon,
+  SunIcon,
+} from "@/components/ui/icons";
+import { MenuItem } from "@/components/ui/menu-item";
+import { navigateBack } from "@/hooks/navigation";
+import { useSetBoughtDate } from "@/hooks/use-items";
+import { useShopAgain } from "@/hooks/use-lists";
+import { useSettings, useUpdateProfile } from "@/hooks/use-settings";
+import { useWriteOnce } from "@/hooks/use-write";
+import type { Item, ListSummary } from "@/lib/domain/entities";
+import { ListMenu } from "./list-menu";
+
+type ListDetailMenuProps = { list: ListSummary; items: Item[]; onClose: () => void };
+
+export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): ReactElement {
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  const { sortByCategory, keepScreenOn } = useSettings();
+  const updateProfile = useUpdateProfile();
+  const shopAgain = useShopAgain(list.id);
+  const setBoughtDate = useWriteOnce(useSetBoughtDate(list.id), onClose);
+  const boughtItems = items.filter((item) => item.bought);
+  const [boughtAt, setBoughtAt] = useState(boughtItems[0]?.boughtAt ?? null);
+
+  function openListForm(): void {
+    onClose();
+    router.navigate(`/lists/${list.id}/edit`);
+  }
+
+  // After a failed write the menu returns, and the picker reopens on the picked date.
+  async function handleDatePick(pickedBoughtAt: string): Promise<void> {
+    await setBoughtDate({ boughtItems, boughtAt: pickedBoughtAt });
+    setBoughtAt(pickedBoughtAt);
+    setIsPickingDate(false);
+  }
+
+  if (isPickingDate && boughtAt)
+    return <PurchaseDatePicker boughtAt={boughtAt} onPick={handleDatePick} onClose={onClose} />;
+
+  return (
+    <ListMenu list={list} onClose={onClose} onDeleted={navigateBack}>
+      <MenuItem
+        icon={ArrowDownAZIcon}
+        label="Sort by category"
+        isOn={sortByCategory}
+        onPress={() => updateProfile({ sortByCategory: !sortByCategory })}
+      />
+      <MenuItem
+        icon={SunIcon}
+        label="Keep screen on"
+        isOn={keepScreenOn}
+        onPress={() => updateProfile({ keepScreenOn: !keepScreenOn })}
+      />
+      <Divider className="mx-5 my-1" />
+      {items.length > 0 && <MenuItem icon={RepeatIcon} label="Shop again" onPress={shopAgain} />}
+      {boughtAt !== null && (
+        <MenuItem
+          icon={CalendarIcon}
+          label="Set purchase date"
+          onPress={() => setIsPickingDate(true)}
+        />
+      )}
+      <MenuItem icon={SlidersHorizontalIcon} label="Edit list" onPress={openListForm} />
+    </ListMenu>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import Animated, { FadeOut, useAnimatedStyle } from "react-native-reanimated";
+import { MOTION_DURATION_MS } from "@/lib/theme/tokens";
+import { useRegisterOverlay } from "./overlay-store";
+import { useAnimatedNumber } from "./use-animated-number";
+
+type ModalLayerProps = {
+  label: string;
+  position: "center" | "flex-end";
+  /** Called for a tap on the scrim, Android's back key and the screen reader's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+};
+
+function ModalContent({ label, position, onClose, children }: ModalLayerProps): ReactElement {
+  const opacity = useAnimatedNumber(1, 0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useRegisterOverlay("openModalCount", 1);
+  return (
+    <Animated.View
+      style={StyleSheet.absoluteFill}
+      exiting={FadeOut.duration(MOTION_DURATION_MS.short)}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel="Close"
+          style={{ justifyContent: position, marginBottom: 0, paddingTop: 12 }}
+          contentContainerStyle={{ maxHeight: "100%", shadowOpacity: 0 }}
+        >
+          <View role="dialog" aria-label={label} className="shrink">
+            {children}
+          </View>
+        </Modal>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+/**
+ * Open for as long as it is mounted. A portal receives new props one render late, so the state of a
+ * text field must live in a component inside `children`.
+ */
+export function ModalLayer(props: ModalLayerProps): ReactElement {
+  return (
+    <Portal>
+      <ModalContent {...props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,28 @@
+/** ToastHost renders `text1` as the message, and `text2` as the label of the `onPress` action. */
+import { AccessibilityInfo } from "react-native";
+import Toast from "react-native-toast-message";
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 7000;
+
+type ToastOptions = {
+  message: string;
+  type?: "info" | "error";
+  action?: { label: string; onPress: () => void };
+};
+
+/** Replaces the current toast, and announces the message to screen readers. */
+export function presentToast({ message, type = "info", action }: ToastOptions): void {
+  Toast.show({
+    type,
+    text1: message,
+    text2: action?.label,
+    onPress: action?.onPress,
+    visibilityTime: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function offerUndo(message: string, undoChange: () => void): void {
+  presentToast({ message, action: { label: "Undo", onPress: undoChange } });
+}
