@@ -1,0 +1,15 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle, experiments } =
+  require("../app.json").expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  platforms: ["ios", "android", "web"],
+  web: { favicon: "../assets/logo.png" },
+  plugins: [["expo-router", { sitemap: false }]],
+};
