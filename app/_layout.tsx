@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { StartupGate } from "@/components/startup/startup-gate";
 import { createQueryClient } from "@/hooks/query-client";
 import { useServices } from "@/hooks/use-services";
@@ -11,11 +12,13 @@ export default function RootLayout(): ReactElement {
   const [queryClient] = useState(() => createQueryClient(services));
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <StartupGate />
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StartupGate />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

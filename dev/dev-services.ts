@@ -7,6 +7,7 @@ import { createExpoSqliteDriver } from "@/lib/platform/sqlite-driver";
 import type { AppServices } from "@/lib/services";
 import { withInjectedFaults } from "./browser/fault-injection";
 import { browserStandIns } from "./browser/stand-ins";
+import { suppressStrayClicks } from "./browser/stray-click";
 import { buildDataset, type DatasetOptions } from "./sample-data/datasets";
 import { seedDatabase } from "./sample-data/seed-database";
 
@@ -27,8 +28,10 @@ export function createDevServices(): AppServices {
     : globalThis.steelcartPreview?.dataset;
   const services = createDeviceServices(dataset && createSampleDriver(dataset));
 
-  if (Platform.OS === "web")
+  if (Platform.OS === "web") {
+    suppressStrayClicks();
     return { ...services, ...browserStandIns, repository: withInjectedFaults(services.repository) };
+  }
   // Expo Go does not contain modules/backup-exclusion.
   if (isRunningInExpoGo()) return { ...services, excludeDatabaseFromBackup: async () => {} };
   return services;

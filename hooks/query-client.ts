@@ -2,7 +2,7 @@ import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { CorruptDatabaseError, RecordNotFoundError } from "@/lib/domain/repository";
 import type { AppServices } from "@/lib/services";
 import { buildFailureState, STARTUP_QUERY_KEY } from "./startup";
-import { presentToast } from "./toasts";
+import { dismissErrorToast, presentToast } from "./toasts";
 import { ignoreError } from "./use-services";
 
 declare module "@tanstack/react-query" {
@@ -43,6 +43,7 @@ export function createQueryClient(services: AppServices): QueryClient {
     },
     queryCache: new QueryCache({ onError: handleCorruption }),
     mutationCache: new MutationCache({
+      onMutate: dismissErrorToast,
       onError(error, variables, _result, mutation) {
         if (error instanceof CorruptDatabaseError || mutation.meta?.reportsOwnError)
           return handleCorruption(error);

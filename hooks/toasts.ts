@@ -11,8 +11,11 @@ type ToastOptions = {
   action?: { label: string; onPress: () => void };
 };
 
+let isPlainErrorShown = false;
+
 /** Replaces the current toast, and announces the message to screen readers. */
 export function presentToast({ message, type = "info", action }: ToastOptions): void {
+  isPlainErrorShown = type === "error" && !action;
   Toast.show({
     type,
     text1: message,
@@ -25,4 +28,10 @@ export function presentToast({ message, type = "info", action }: ToastOptions): 
 
 export function offerUndo(message: string, undoChange: () => void): void {
   presentToast({ message, action: { label: "Undo", onPress: undoChange } });
+}
+
+/** Hides an error that a new attempt makes obsolete. A toast with an action stays. */
+export function dismissErrorToast(): void {
+  if (isPlainErrorShown) Toast.hide();
+  isPlainErrorShown = false;
 }

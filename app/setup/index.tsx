@@ -15,17 +15,17 @@ export default function SetupRoute(): ReactElement {
     <Screen>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={{ flexGrow: 1, gap: 20, paddingTop: 36, ...useScrollPadding() }}
+        contentContainerClassName="grow justify-center px-5 pt-6 pb-3"
       >
         <SetupIntro />
+      </ScrollView>
+      <View className="gap-3 pt-3" style={useScrollPadding()}>
         <CurrencyField
           currencyCode={currencyCode}
           onPress={() => router.navigate("/setup/currency")}
         />
-        <View className="mt-auto">
-          <Button label="Start" onPress={() => createProfile({ currencyCode, theme, largeText })} />
-        </View>
-      </ScrollView>
+        <Button label="Start" onPress={() => createProfile({ currencyCode, theme, largeText })} />
+      </View>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function ReadBoundary<T>({
         isError
         icon={CircleAlertIcon}
         title={`Couldn't load ${subject}`}
-        description="Nothing has been changed. Try again in a moment."
+        description="Nothing has been changed."
       >
         <Button label="Retry" onPress={refetch} />
       </StatusPage>

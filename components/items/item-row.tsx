@@ -30,7 +30,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactElement {
   const { colors } = useAppTheme();
   const money = useMoneyFormat();
-  const titleStyle = useRowTitleStyle();
+  const titleStyle = useRowTitleStyle(item.name);
   const CategoryIcon = CATEGORY_ICONS[item.category];
   const quantityAndPrice = formatQuantityAndPrice(item, money);
   const lineTotal = formatLineTotal(item, money);
@@ -52,7 +52,7 @@ export const ItemRow = memo(function ItemRow({
             accessibilityActions={[{ name: "delete", label: "Delete" }]}
             onAccessibilityAction={() => onDelete(item.id)}
             onPress={() => router.navigate(`/items/${item.id}`)}
-            className="justify-center py-2.5"
+            className="justify-center py-2.5 pr-2"
             style={titleStyle}
           >
             <Text
@@ -81,7 +81,7 @@ export const ItemRow = memo(function ItemRow({
                 : `Add price for ${item.name}`
             }
             onPress={() => onPricePress(item)}
-            className="ml-auto max-w-full justify-center pr-4 pl-2"
+            className="ml-auto max-w-full justify-center pr-4"
           >
             <LineTotal item={item} promptsForPrice />
           </Touchable>

@@ -6,9 +6,14 @@ import type { ItemFormState } from "@/hooks/use-item-form";
 import { useMoneyFormat } from "@/hooks/use-settings";
 import { formatUnit } from "@/lib/domain/item-labels";
 
-/** Widths at which each field shows its longest usual value. Narrower screens stack the fields. */
-const QUANTITY_WIDTH = 110;
-const PRICE_WIDTH = 150;
+/** Widths at which each field shows a usual value. A longer value can stack the fields. */
+const QUANTITY_FIELD = { width: 92, characterCount: 3 };
+const PRICE_FIELD = { width: 112, characterCount: 7 };
+const CHARACTER_WIDTH = 10;
+
+function calculateFieldWidth({ width, characterCount }: typeof PRICE_FIELD, text: string): number {
+  return width + Math.max(text.length - characterCount, 0) * CHARACTER_WIDTH;
+}
 
 type PriceFieldsProps = { form: ItemFormState; priceFieldProps?: Partial<NumberFieldProps> };
 
@@ -18,14 +23,20 @@ export function PriceFields({ form, priceFieldProps }: PriceFieldsProps): ReactE
   const textScale = useCombinedTextScale();
   return (
     <View className="flex-row flex-wrap gap-3">
-      <View className="shrink grow" style={{ flexBasis: QUANTITY_WIDTH * textScale }}>
+      <View
+        className="shrink grow"
+        style={{ flexBasis: calculateFieldWidth(QUANTITY_FIELD, form.values.quantity) * textScale }}
+      >
         <NumberField
           label="Quantity"
           suffix={formatUnit(form.values.unit)}
           {...form.bindText("quantity")}
         />
       </View>
-      <View className="shrink grow" style={{ flexBasis: PRICE_WIDTH * textScale }}>
+      <View
+        className="shrink grow"
+        style={{ flexBasis: calculateFieldWidth(PRICE_FIELD, form.values.unitPrice) * textScale }}
+      >
         <NumberField
           label="Unit price"
           prefix={currencySymbol}

@@ -1,70 +1,18 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { CategoryTile } from "@/components/common/category-icons";
 import { DiscardDialog } from "@/components/common/discard-dialog";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { CheckIcon } from "@/components/ui/icons";
-import { RowText } from "@/components/ui/row-text";
 import { Sheet } from "@/components/ui/sheet";
-import { AmountText } from "@/components/ui/text";
 import { useItemForm } from "@/hooks/use-item-form";
-import { useLastPaidPrice } from "@/hooks/use-item-history";
 import { useUpdateItem } from "@/hooks/use-items";
-import { useMoneyFormat } from "@/hooks/use-settings";
-import { useToday } from "@/hooks/use-today";
 import { useWriteOnce } from "@/hooks/use-write";
 import type { Item, ItemChanges, ListSummary } from "@/lib/domain/entities";
-import { CATEGORY_LABELS } from "@/lib/domain/item-labels";
-import { formatPaidPrice } from "@/lib/domain/quick-add/suggestions";
-import { calculateBudgetStatus, calculateLineTotal } from "@/lib/domain/totals";
 import { PriceBasisField } from "./price-basis-field";
 import { PriceFields } from "./price-fields";
+import { PriceSummary } from "./price-summary";
 
 type PriceSheetProps = { item: Item; list: ListSummary; onClose: () => void };
-
-function PriceSummary({
-  item,
-  list,
-  lineTotal,
-}: {
-  item: Item;
-  list: ListSummary;
-  lineTotal: number | null;
-}): ReactElement {
-  const money = useMoneyFormat();
-  const today = useToday();
-  const lastPaidPrice = useLastPaidPrice(item);
-  const budgetStatus = calculateBudgetStatus({
-    ...list,
-    plannedTotal: list.plannedTotal - calculateLineTotal(item) + (lineTotal ?? 0),
-  });
-  return (
-    <View className="flex-row items-center gap-3">
-      <CategoryTile category={item.category} />
-      <RowText
-        title={item.name}
-        subtitle={
-          lastPaidPrice
-            ? formatPaidPrice(lastPaidPrice, money, today)
-            : CATEGORY_LABELS[item.category]
-        }
-      >
-        <AmountText variant="title">
-          {lineTotal === null ? "—" : money.formatAmount(lineTotal)}
-        </AmountText>
-        {budgetStatus && (
-          <AmountText
-            variant="caption"
-            tone={budgetStatus.isOverBudget ? "warning" : "muted"}
-            className="text-right"
-          >
-            {`${money.formatAmount(Math.abs(budgetStatus.remainingBudget))} ${budgetStatus.remainingBudget < 0 ? "over budget" : "left after"}`}
-          </AmountText>
-        )}
-      </RowText>
-    </View>
-  );
-}
 
 function PriceForm({
   item,
@@ -72,6 +20,8 @@ function PriceForm({
   onClose,
   onDirtyChange,
 }: PriceSheetProps & { onDirtyChange: (isDirty: boolean) => void }): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [fieldsOffset, setFieldsOffset] = useState(0);
   const form = useItemForm(item);
   const updateItem = useWriteOnce(useUpdateItem(item.id), onClose);
 
@@ -86,19 +36,24 @@ function PriceForm({
   return (
     <View className="shrink gap-3 px-5">
       <ScrollView
+        ref={scrollRef}
+        // On a short screen the keyboard shrinks this view, and the fields must stay in it.
+        onLayout={() => scrollRef.current?.scrollTo({ y: fieldsOffset, animated: false })}
         contentContainerClassName="gap-3"
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
       >
         <PriceSummary item={item} list={list} lineTotal={form.pricing?.lineTotal ?? null} />
-        <PriceFields
-          form={form}
-          priceFieldProps={{
-            autoFocus: true,
-            submitBehavior: "submit",
-            onSubmitEditing: () => savePrice({ bought: true }),
-          }}
-        />
+        <View onLayout={(event) => setFieldsOffset(event.nativeEvent.layout.y)}>
+          <PriceFields
+            form={form}
+            priceFieldProps={{
+              autoFocus: true,
+              submitBehavior: "submit",
+              onSubmitEditing: () => savePrice({ bought: true }),
+            }}
+          />
+        </View>
         <PriceBasisField form={form} />
       </ScrollView>
       <ButtonRow>

@@ -7,7 +7,7 @@ import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-button";
 import { ArchiveIcon, ShoppingBasketIcon } from "@/components/ui/icons";
 import { useScrollPadding } from "@/components/ui/screen";
 import { SegmentedPicker } from "@/components/ui/segmented-picker";
-import { StatusMessage } from "@/components/ui/status-message";
+import { StatusPage } from "@/components/ui/status-message";
 import { selectListStatus, useHomeStore } from "@/hooks/ui-stores";
 import { useListSummaries } from "@/hooks/use-lists";
 import { useToday } from "@/hooks/use-today";
@@ -60,9 +60,9 @@ export function ListOverview(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <View className="-mx-5 min-h-[400px] pt-3">
+          <View className="-mx-5 min-h-64 pt-3">
             <ReadBoundary state={summaries} subject="your lists">
-              {() => <StatusMessage {...EMPTY_MESSAGES[listStatus]} />}
+              {() => <StatusPage {...EMPTY_MESSAGES[listStatus]} />}
             </ReadBoundary>
           </View>
         }

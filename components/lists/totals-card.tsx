@@ -26,9 +26,9 @@ function Figure({
       <Text variant="caption" tone="heroMuted">
         {label}
       </Text>
-      <AmountText variant="title" tone={isWarning ? "heroWarning" : "hero"}>
+      <DisplayAmount size="title" tone={isWarning ? "heroWarning" : "hero"}>
         {amount}
-      </AmountText>
+      </DisplayAmount>
     </View>
   );
 }
@@ -47,7 +47,7 @@ export function TotalsCard({ list }: { list: ListSummary }): ReactElement {
           </Text>
           <DisplayAmount tone="hero">{plannedTotal}</DisplayAmount>
         </View>
-        <View className="max-w-full flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <View className="max-w-full flex-row flex-wrap gap-x-4 gap-y-2">
           <Figure label="Spent" amount={formatAmount(list.spentTotal)} />
           {budgetStatus ? (
             <Figure
@@ -59,9 +59,12 @@ export function TotalsCard({ list }: { list: ListSummary }): ReactElement {
             <Touchable
               aria-label="Set budget"
               onPress={() => router.navigate(`/lists/${list.id}/edit?focus=budget`)}
-              className="justify-center rounded-full border border-hero-bar px-3"
+              className="justify-between pb-1"
             >
-              <Text variant="label" tone="hero">
+              <Text variant="caption" tone="heroMuted">
+                No budget
+              </Text>
+              <Text variant="control" tone="hero" className="underline">
                 Set budget
               </Text>
             </Touchable>

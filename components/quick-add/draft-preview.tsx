@@ -53,17 +53,24 @@ export function DraftPreview({
   const literalDraft = parseLiteralLine(text);
 
   return (
-    <View testID="draft-preview" className="mx-5 mt-3 gap-2 rounded-[14px] bg-background p-3">
+    <View
+      testID="draft-preview"
+      className="mx-5 mt-3 flex-row flex-wrap items-center gap-2 rounded-[14px] bg-background px-3 py-2.5"
+    >
       {isMoreThanName && (
-        <View accessible className="flex-row">
+        <View accessible className="grow basis-36 flex-row">
           <RowText title={draft.name} subtitle={formatQuantityAndPrice(draft, money)}>
             <LineTotal item={draft} />
           </RowText>
         </View>
       )}
-      {error && <ErrorText message={INPUT_ERROR_MESSAGES[error]} />}
+      {error && (
+        <View className="grow basis-36">
+          <ErrorText message={INPUT_ERROR_MESSAGES[error]} />
+        </View>
+      )}
       {literalDraft.ok && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="max-w-full flex-row flex-wrap gap-2">
           {draft && <AlternativeBasisButton draft={draft} onAdd={onAdd} />}
           <OptionButton
             shape="chip"

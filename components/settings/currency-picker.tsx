@@ -12,7 +12,7 @@ import { useAppTheme } from "@/components/ui/theme-context";
 import { Touchable } from "@/components/ui/touchable";
 import { navigateBack } from "@/hooks/navigation";
 import { useServices } from "@/hooks/use-services";
-import { type Currency, getDefaultCurrencyCode } from "@/lib/domain/currencies";
+import { type Currency, getDefaultCurrencyCode, getDisplaySymbol } from "@/lib/domain/currencies";
 import { buildCurrencyRows } from "@/lib/domain/grouped-rows";
 import { SCREEN_GUTTER } from "@/lib/theme/tokens";
 
@@ -27,7 +27,8 @@ export function CurrencyPicker({ selectedCode, onSelect }: CurrencyPickerProps):
     getDefaultCurrencyCode(locale.currencyCode),
   ]);
 
-  function renderCurrency({ code, name, symbol }: Currency): ReactElement {
+  function renderCurrency(currency: Currency): ReactElement {
+    const { code, name } = currency;
     return (
       <Touchable
         role="radio"
@@ -37,7 +38,7 @@ export function CurrencyPicker({ selectedCode, onSelect }: CurrencyPickerProps):
         feedback="highlight"
         className="min-h-[58px] flex-row items-center gap-3 px-4 py-2"
       >
-        <IconTile icon={symbol} />
+        <IconTile icon={getDisplaySymbol(currency)} />
         <RowText title={name} subtitle={code} />
         {code === selectedCode && <CheckIcon size={22} color={colors.link} />}
       </Touchable>

@@ -11,7 +11,7 @@ import { RowText } from "@/components/ui/row-text";
 import { useScrollPadding } from "@/components/ui/screen";
 import { StatusPage } from "@/components/ui/status-message";
 import { Text } from "@/components/ui/text";
-import { useAppTheme } from "@/components/ui/theme-context";
+import { useAppTheme, useIsCompactLayout } from "@/components/ui/theme-context";
 import { Touchable } from "@/components/ui/touchable";
 import { useMoneyFormat } from "@/hooks/use-settings";
 import { usePurchases, useSpendingReport } from "@/hooks/use-spending";
@@ -29,6 +29,7 @@ type PurchaseListProps = { period: Period; scope: PurchaseScope };
 const PurchaseRow = memo(function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
   const { colors } = useAppTheme();
   const money = useMoneyFormat();
+  const isCompact = useIsCompactLayout();
   const subtitle = `${purchase.listName} · ${formatQuantity(purchase, money)}`;
   return (
     <Touchable
@@ -41,7 +42,9 @@ const PurchaseRow = memo(function PurchaseRow({ purchase }: { purchase: Purchase
       <RowText title={purchase.name} subtitle={subtitle}>
         <LineTotal item={purchase} promptsForPrice />
       </RowText>
-      <ChevronRightIcon size={18} color={colors.mutedForeground} style={{ marginLeft: -6 }} />
+      {!isCompact && (
+        <ChevronRightIcon size={18} color={colors.mutedForeground} style={{ marginLeft: -6 }} />
+      )}
     </Touchable>
   );
 });

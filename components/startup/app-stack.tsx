@@ -11,7 +11,7 @@ export function AppStack({ hasProfile }: { hasProfile: boolean }): ReactElement 
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       unstable_screenErrorBoundary={RouteError}
     >
-      <Stack.Protected guard={hasProfile}>
+      <Stack.Protected guard={hasProfile} redirectTo="setup/index">
         <Stack.Screen name="index" />
         <Stack.Screen name="lists/new" />
         <Stack.Screen name="lists/[listId]/index" />
@@ -23,7 +23,7 @@ export function AppStack({ hasProfile }: { hasProfile: boolean }): ReactElement 
         <Stack.Screen name="settings/index" />
         <Stack.Screen name="settings/currency" />
       </Stack.Protected>
-      <Stack.Protected guard={!hasProfile}>
+      <Stack.Protected guard={!hasProfile} redirectTo="index">
         <Stack.Screen name="setup/index" />
         <Stack.Screen name="setup/currency" />
       </Stack.Protected>

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useRegisterOverlay } from "./overlay-store";
+import { useRegisterBottomBar } from "./overlay-store";
 
 type BottomBarProps = {
   /** Fills the space between the content and the bottom edge of the screen. */
@@ -12,7 +12,7 @@ type BottomBarProps = {
 /** The bar at the bottom of a screen. Toasts appear above it. */
 export function BottomBar({ spacer, children }: BottomBarProps): ReactElement {
   const [contentHeight, setContentHeight] = useState(0);
-  useRegisterOverlay("bottomBarHeight", useIsFocused() ? contentHeight : 0);
+  useRegisterBottomBar(useIsFocused() ? contentHeight : 0);
   return (
     <View className="shrink border-border border-t bg-card">
       <View

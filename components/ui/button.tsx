@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import type { LucideIcon } from "./icons";
-import { useAppTheme } from "./theme-context";
+import { useAppTheme, useIsCompactLayout } from "./theme-context";
 
 /** Paper's label is a single line. The longest one fits a 320-point screen up to this scale. */
 const MAX_LABEL_SCALE = 1.4;
@@ -21,11 +21,12 @@ export function Button({
   label,
   onPress,
   variant = "primary",
-  icon: Icon,
+  icon,
   disabled,
   grow,
 }: ButtonProps): ReactElement {
   const { colors, textScale } = useAppTheme();
+  const Icon = useIsCompactLayout() ? undefined : icon;
   const variantProps = {
     primary: { mode: "contained" },
     outline: { mode: "outlined", textColor: colors.foreground },

@@ -8,11 +8,19 @@ import { useCombinedTextScale } from "./theme-context";
 const CHARACTER_WIDTH = 0.6;
 const CARD_INSET = 20;
 
-type DisplayAmountProps = { tone?: TextProps["tone"]; children: string };
+type DisplayAmountProps = {
+  size?: "display" | "title";
+  tone?: TextProps["tone"];
+  children: string;
+};
 
-/** The largest figure of a full-width card. It shrinks so that a long amount stays on one line. */
-export function DisplayAmount({ tone, children }: DisplayAmountProps): ReactElement {
-  const { fontSize, lineHeight } = TYPE_SCALE.display;
+/** A main figure of a full-width card. It shrinks so that a long amount stays on one line. */
+export function DisplayAmount({
+  size = "display",
+  tone,
+  children,
+}: DisplayAmountProps): ReactElement {
+  const { fontSize, lineHeight } = TYPE_SCALE[size];
   const availableWidth = useWindowDimensions().width - 2 * (SCREEN_GUTTER + CARD_INSET);
   const scale = Math.min(
     useCombinedTextScale(),

@@ -4,7 +4,7 @@ import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_GUTTER } from "@/lib/theme/tokens";
 import type { LucideIcon } from "./icons";
-import { useRegisterOverlay } from "./overlay-store";
+import { useRegisterBottomBar } from "./overlay-store";
 
 const BUTTON_SIZE = 60;
 const BOTTOM_MARGIN = 16;
@@ -16,7 +16,7 @@ type FloatingButtonProps = { label: string; icon: LucideIcon; onPress: () => voi
 
 export function FloatingButton({ label, icon: Icon, onPress }: FloatingButtonProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useRegisterOverlay("bottomBarHeight", useIsFocused() ? FLOATING_BUTTON_CLEARANCE : 0);
+  useRegisterBottomBar(useIsFocused() ? FLOATING_BUTTON_CLEARANCE : 0);
   return (
     <FAB
       accessibilityLabel={label}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import Animated, { FadeOut, useAnimatedStyle } from "react-native-reanimated";
 import { MOTION_DURATION_MS } from "@/lib/theme/tokens";
-import { useRegisterOverlay } from "./overlay-store";
+import { useRegisterModal } from "./overlay-store";
 import { useAnimatedNumber } from "./use-animated-number";
 
 type ModalLayerProps = {
@@ -17,9 +17,10 @@ type ModalLayerProps = {
 function ModalContent({ label, position, onClose, children }: ModalLayerProps): ReactElement {
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useRegisterOverlay("openModalCount", 1);
+  const isCovered = useRegisterModal();
   return (
     <Animated.View
+      aria-hidden={isCovered}
       style={StyleSheet.absoluteFill}
       exiting={FadeOut.duration(MOTION_DURATION_MS.short)}
     >

@@ -4,12 +4,12 @@ import { mergeClassNames } from "./class-names";
 import { Field } from "./field";
 import type { LucideIcon } from "./icons";
 import { AmountText, Text } from "./text";
-import { useAppTheme } from "./theme-context";
+import { useAppTheme, useIsCompactLayout } from "./theme-context";
 import { Touchable } from "./touchable";
 
 const SHAPE_CLASS_NAMES = {
   chip: "flex-row gap-1.5 rounded-full px-3.5 py-1.5",
-  tile: "grow gap-0.5 rounded-xl px-2.5 py-2.5",
+  tile: "grow gap-0.5 rounded-xl px-2 py-2.5",
 };
 
 type OptionButtonProps = {
@@ -33,6 +33,7 @@ export function OptionButton({
   onPress,
 }: OptionButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const isCompact = useIsCompactLayout();
   const tone = isSelected ? "onPrimary" : "default";
   return (
     <Touchable
@@ -43,6 +44,7 @@ export function OptionButton({
       className={mergeClassNames(
         "shrink items-center justify-center border",
         SHAPE_CLASS_NAMES[shape],
+        shape === "tile" && Icon && isCompact && "basis-2/5",
         isSelected ? "border-primary bg-primary" : "border-border bg-card",
       )}
     >

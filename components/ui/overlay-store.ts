@@ -1,24 +1,37 @@
 /** What currently covers the screen, so that toasts and screen readers can avoid it. */
-import { useEffect } from "react";
+import { useEffect, useId } from "react";
 import { create } from "zustand";
 
-const useOverlayStore = create(() => ({ openModalCount: 0, bottomBarHeight: 0 }));
+type OverlayState = { openModalIds: string[]; bottomBarHeight: number };
+
+const useOverlayStore = create<OverlayState>(() => ({ openModalIds: [], bottomBarHeight: 0 }));
+const setOverlayState = useOverlayStore.setState;
 
 export function useIsModalOpen(): boolean {
-  return useOverlayStore((state) => state.openModalCount > 0);
+  return useOverlayStore((state) => state.openModalIds.length > 0);
 }
 
 export function useBottomBarHeight(): number {
   return useOverlayStore((state) => state.bottomBarHeight);
 }
 
-/** Adds `amount` to `field` while the caller is mounted. Addition makes the effect order irrelevant. */
-export function useRegisterOverlay(
-  field: "openModalCount" | "bottomBarHeight",
-  amount: number,
-): void {
+/** Counts the caller as an open modal while it is mounted. Returns whether a later one covers it. */
+export function useRegisterModal(): boolean {
+  const modalId = useId();
   useEffect(() => {
-    useOverlayStore.setState((state) => ({ [field]: state[field] + amount }));
-    return () => useOverlayStore.setState((state) => ({ [field]: state[field] - amount }));
-  }, [field, amount]);
+    setOverlayState((state) => ({ openModalIds: [...state.openModalIds, modalId] }));
+    return () =>
+      setOverlayState((state) => ({
+        openModalIds: state.openModalIds.filter((id) => id !== modalId),
+      }));
+  }, [modalId]);
+  return useOverlayStore((state) => state.openModalIds.slice(0, -1).includes(modalId));
+}
+
+/** Adds and subtracts `height`, so the order in which two screens gain and lose focus is irrelevant. */
+export function useRegisterBottomBar(height: number): void {
+  useEffect(() => {
+    setOverlayState((state) => ({ bottomBarHeight: state.bottomBarHeight + height }));
+    return () => setOverlayState((state) => ({ bottomBarHeight: state.bottomBarHeight - height }));
+  }, [height]);
 }

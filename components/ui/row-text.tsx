@@ -3,11 +3,14 @@ import { View, type ViewStyle } from "react-native";
 import { Text, type TextProps } from "./text";
 import { useCombinedTextScale } from "./theme-context";
 
-const MIN_TITLE_WIDTH = 84;
+const MIN_TITLE_WIDTH = 80;
+const MIN_LONG_TITLE_WIDTH = 150;
+const LONG_TITLE_LENGTH = 30;
 
-/** In a wrapping row, gives a title the free width, and pushes an amount that leaves too little below it. */
-export function useRowTitleStyle(): ViewStyle {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * useCombinedTextScale() };
+/** In a wrapping row, gives `title` the free width. An amount that leaves it too little wraps below. */
+export function useRowTitleStyle(title: string): ViewStyle {
+  const minWidth = title.length > LONG_TITLE_LENGTH ? MIN_LONG_TITLE_WIDTH : MIN_TITLE_WIDTH;
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useCombinedTextScale() };
 }
 
 type RowTextProps = {
@@ -29,7 +32,7 @@ export function RowText({
 }: RowTextProps): ReactElement {
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-      <View style={useRowTitleStyle()}>
+      <View style={useRowTitleStyle(title)}>
         <Text variant="row" tone={titleTone} numberOfLines={3}>
           {title}
         </Text>

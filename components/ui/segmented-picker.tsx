@@ -5,6 +5,9 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useAnimatedNumber } from "./use-animated-number";
 
+/** With more options than this, the labels use the smaller type size. */
+const MAX_FULL_SIZE_OPTION_COUNT = 3;
+
 type SegmentedPickerProps<Value extends string> = {
   label: string;
   options: readonly Value[];
@@ -53,7 +56,7 @@ export function SegmentedPicker<Value extends string>({
           className="flex-1 items-center justify-center py-2"
         >
           <Text
-            variant="control"
+            variant={options.length > MAX_FULL_SIZE_OPTION_COUNT ? "label" : "control"}
             tone={option === value ? "onPrimary" : "muted"}
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import type { LucideIcon } from "./icons";
 import { useScrollPadding } from "./screen";
 import { Text } from "./text";
-import { useAppTheme } from "./theme-context";
+import { useAppTheme, useIsCompactLayout } from "./theme-context";
 
 type StatusMessageProps = {
   icon: LucideIcon;
@@ -23,20 +23,26 @@ export function StatusMessage({
   children,
 }: StatusMessageProps): ReactElement {
   const { colors } = useAppTheme();
+  const isCompact = useIsCompactLayout();
+  const icon = <Icon size={isCompact ? 32 : 40} color={isError ? colors.warning : colors.link} />;
   return (
-    <View className="grow items-center justify-center gap-2 pt-6 pb-12">
-      <View className="mb-3 rounded-full bg-muted p-3.5">
-        <View className="h-24 w-24 items-center justify-center rounded-full border border-border bg-card">
-          <Icon size={40} color={isError ? colors.warning : colors.link} />
+    <View className="grow items-center justify-center gap-2 pt-4 pb-10">
+      {isCompact ? (
+        icon
+      ) : (
+        <View className="mb-3 rounded-full bg-muted p-3.5">
+          <View className="h-24 w-24 items-center justify-center rounded-full border border-border bg-card">
+            {icon}
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
       <Text tone="muted" className="max-w-[300px] text-center">
         {description}
       </Text>
-      {children ? <View className="gap-3 pt-3">{children}</View> : null}
+      {children ? <View className="min-w-36 gap-3 pt-3">{children}</View> : null}
     </View>
   );
 }

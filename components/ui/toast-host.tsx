@@ -78,6 +78,7 @@ export function ToastHost(): ReactElement {
       <View style={[areaStyle, styles.passThrough]}>
         <Toast
           config={TOAST_CONFIG}
+          type="info"
           position="bottom"
           bottomOffset={TOAST_MARGIN}
           avoidKeyboard={false}

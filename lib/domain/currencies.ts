@@ -30,6 +30,11 @@ export function getCurrency(code: string): Currency {
   );
 }
 
+/** Returns the code in place of a symbol that the app's font cannot draw. */
+export function getDisplaySymbol({ code, symbol }: Currency): string {
+  return /^[!-ž฿₪€₱₴₹₽]{1,3}$/.test(symbol) ? symbol : code;
+}
+
 export function getDefaultCurrencyCode(localeCurrencyCode: string | null): string {
   return currencies.find(({ code }) => code === localeCurrencyCode)?.code ?? FALLBACK_CURRENCY_CODE;
 }

@@ -1,4 +1,4 @@
-import { getCurrency } from "./currencies";
+import { getCurrency, getDisplaySymbol } from "./currencies";
 
 export type MoneyFormat = {
   currencySymbol: string;
@@ -34,7 +34,7 @@ export function createMoneyFormat(
   }
 
   return {
-    currencySymbol: currency.symbol,
+    currencySymbol: getDisplaySymbol(currency),
     decimalSeparator,
     formatAmount: (amount) => formatHundredths(amount, currency.digits === 0),
     formatRoundAmount: (amount) => formatHundredths(amount, true),

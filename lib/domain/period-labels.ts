@@ -5,13 +5,17 @@ import { isSameYear } from "date-fns/isSameYear";
 import type { MoneyFormat } from "./money-format";
 import { type Granularity, getComparisonRange, type Period } from "./periods";
 
+const RECENT_DAY_COUNT = 90;
+
 function getRelativeDayName(date: Date, today: Date): string | undefined {
   return ["Today", "Yesterday"][differenceInCalendarDays(today, date)];
 }
 
-/** "9 Jan", with the year when it is not the year of `today`. */
+/** "9 Jan", with the year unless `date` is recent or in the year of `today`. */
 export function formatShortDate(date: Date, today: Date): string {
-  return format(date, isSameYear(date, today) ? "d MMM" : "d MMM yyyy");
+  const isYearImplied =
+    isSameYear(date, today) || differenceInCalendarDays(today, date) < RECENT_DAY_COUNT;
+  return format(date, isYearImplied ? "d MMM" : "d MMM yyyy");
 }
 
 /** "Today", "Yesterday" or "Wed 6 Jan". */

@@ -7,6 +7,9 @@ import { parseTypedLine } from "./typed-line";
 
 export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
 
+/** Zero-width spaces and direction marks, which messaging apps add to copied text. */
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+
 /** No longer line can hold a valid name; the bound keeps pattern matching cheap. */
 const MAX_LINE_LENGTH = 300;
 
@@ -18,7 +21,7 @@ export function splitItemLines(text: string): ParseResult<string[]> {
   const lines = removeSharedTitleAndTotal(
     text
       .split(LINE_BREAK)
-      .map((line) => line.trim())
+      .map((line) => line.replace(INVISIBLE_MARKS, "").trim())
       .filter((line) => line !== ""),
   );
   return lines.length > MAX_PASTE_LINE_COUNT

@@ -9,25 +9,39 @@ import { parseItemName } from "../text";
 import { calculateLineTotal, divideRoundingHalfUp, PRICE_DIVISORS } from "../totals";
 
 const SHARED_ITEM_LINE = new RegExp(
-  `^\\[[ xX]\\] (.+) — (\\S+) (${ITEM_UNITS.join("|")})(?: — ([^—]+))?$`,
+  `^\\[[ xX]\\] (.{1,300}) — (\\S+) (${ITEM_UNITS.join("|")})(?: — ([^—]+))?$`,
 );
 
 export function isSharedItemLine(line: string): boolean {
   return SHARED_ITEM_LINE.test(line);
 }
 
-/** Removes the title and the Total line around each run of shared item lines. */
+const TOTAL_PREFIX = "Total: ";
+
+/** "Total: €0.00", with or without a budget. */
+const ZERO_TOTAL_LINE = /^Total: [^\d%]*0(?:[.,]00)?[^\d%]*(?: \(Budget: .+\))?$/;
+
+/** A shared list runs from the title above its first item line to its Total line. Removes those two. */
 export function removeSharedTitleAndTotal(lines: string[]): string[] {
-  const removedIndexes = new Set<number>();
-  let previousOtherLineIndex = -1;
-  lines.forEach((line, index) => {
-    if (isSharedItemLine(line)) return;
-    const followsItemLine = index > previousOtherLineIndex + 1;
-    if (followsItemLine && line.startsWith("Total: "))
-      removedIndexes.add(previousOtherLineIndex).add(index);
-    previousOtherLineIndex = index;
+  const isEmptySharedList =
+    lines.length === 2 && ZERO_TOTAL_LINE.test(normalizeNumberText(lines[1] ?? ""));
+  if (isEmptySharedList) return [];
+
+  const lastTotalIndex = lines.findLastIndex((line) => line.startsWith(TOTAL_PREFIX));
+  let isInsideSharedList = false;
+  return lines.filter((line, index) => {
+    if (index > lastTotalIndex) return true;
+    if (isSharedItemLine(line)) {
+      isInsideSharedList = true;
+      return true;
+    }
+    if (isInsideSharedList && line.startsWith(TOTAL_PREFIX)) {
+      isInsideSharedList = false;
+      return false;
+    }
+    const isTitle = !isInsideSharedList && isSharedItemLine(lines[index + 1] ?? "");
+    return !isTitle;
   });
-  return lines.filter((_, index) => !removedIndexes.has(index));
 }
 
 /** Accepts any locale's currency affix. "1,200" is thousands unless "," is `decimalSeparator`. */

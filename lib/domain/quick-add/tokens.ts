@@ -27,7 +27,7 @@ const QUANTITY_PATTERNS = [
   `^(?<number>${NUMBER}) ?(?<unit>${UNIT})\\.? (?:of )?(?<rest>.+)$`,
   `^[x×]?(?!0\\d)(?<number>${NUMBER}) (?!${NUMBER_CONTINUATION})(?<rest>.+)$`,
   `^(?<rest>.+) [x×] ?(?<number>${NUMBER})$`,
-  `^(?<rest>.*[^\\d\\s].*) (?<number>${NUMBER}) ?(?<unit>${UNIT})\\.?$`,
+  `^(?<rest>.*[^\\d\\s].*) (?!0\\d)(?<number>${NUMBER}) ?(?<unit>${UNIT})\\.?$`,
 ].map((source) => new RegExp(source, "iu"));
 
 const TRAILING_PRICE = new RegExp(
