@@ -26,7 +26,7 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-US",
     timezoneId: getNoonTimeZone(),
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: { executablePath: findChromiumPath(), args: ["--disable-gpu"] },
   },
   projects: [
     { name: "e2e", testDir: "test/e2e", testMatch: "*.spec.ts" },

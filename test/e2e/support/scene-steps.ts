@@ -75,6 +75,10 @@ export async function showScene(
   await page.emulateMedia({ colorScheme: preferences.theme });
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  await page.addInitScript(
+    (json) => localStorage.setItem("preferences", json),
+    JSON.stringify({ currencyCode: "EUR", ...preferences }),
+  );
   await openPreview(
     page,
     { dataset: dataset === "none" ? undefined : { name: dataset }, preferences, faults },
