@@ -20,8 +20,8 @@ import { ListMenu } from "./list-menu";
 
 type ListDetailMenuProps = { list: ListSummary; items: Item[]; onClose: () => void };
 
-export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): ReactElement {
-  const [isPickingDate, setIsPickingDate] = useState(false);
+export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): ReactElement | null {
+  const [step, setStep] = useState<"menu" | "pickingDate" | "savingDate">("menu");
   const { sortByCategory, keepScreenOn } = useSettings();
   const updateProfile = useUpdateProfile();
   const shopAgain = useShopAgain(list.id);
@@ -36,12 +36,15 @@ export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): R
 
   // After a failed write the menu returns, and the picker reopens on the picked date.
   async function handleDatePick(pickedBoughtAt: string): Promise<void> {
-    await setBoughtDate({ boughtItems, boughtAt: pickedBoughtAt });
     setBoughtAt(pickedBoughtAt);
-    setIsPickingDate(false);
+    setStep("savingDate");
+    await setBoughtDate({ boughtItems, boughtAt: pickedBoughtAt });
+    setStep("menu");
   }
 
-  if (isPickingDate && boughtAt)
+  // Android's picker would open its dialog again if it stayed mounted during the write.
+  if (step === "savingDate") return null;
+  if (step === "pickingDate" && boughtAt)
     return <PurchaseDatePicker boughtAt={boughtAt} onPick={handleDatePick} onClose={onClose} />;
 
   return (
@@ -64,7 +67,7 @@ export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): R
         <MenuItem
           icon={CalendarIcon}
           label="Set purchase date"
-          onPress={() => setIsPickingDate(true)}
+          onPress={() => setStep("pickingDate")}
         />
       )}
       <MenuItem icon={SlidersHorizontalIcon} label="Edit list" onPress={openListForm} />

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { type ComponentRef, type ReactElement, useRef } from "react";
-import { type TextInput, View } from "react-native";
+import { type ReactElement, useRef } from "react";
+import { View } from "react-native";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { PlusIcon } from "@/components/ui/icons";
 import { KeyboardSpacer } from "@/components/ui/keyboard-spacer";
 import { RoundButton } from "@/components/ui/round-button";
-import { TextField } from "@/components/ui/text-field";
+import { TextField, type TextFieldRef } from "@/components/ui/text-field";
 import { useFocusWithin } from "@/hooks/use-focus-within";
 import { useQuickAdd } from "@/hooks/use-quick-add";
 import type { Item, ItemDraft } from "@/lib/domain/entities";
@@ -17,7 +17,7 @@ import { SuggestionList } from "./suggestion-list";
 type QuickAddBarProps = { listId: string; onAdded: (items: Item[]) => void };
 
 export function QuickAddBar({ listId, onAdded }: QuickAddBarProps): ReactElement {
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputRef = useRef<TextFieldRef>(null);
   const { hasFocus, focusHandlers } = useFocusWithin();
   const {
     text,

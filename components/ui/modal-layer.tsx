@@ -2,9 +2,13 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import Animated, { FadeOut, useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { MOTION_DURATION_MS } from "@/lib/theme/tokens";
 import { useRegisterModal } from "./overlay-store";
 import { useAnimatedNumber } from "./use-animated-number";
+import { useAnnouncement } from "./use-announcement";
+
+const TOP_MARGIN = 12;
 
 type ModalLayerProps = {
   label: string;
@@ -17,7 +21,10 @@ type ModalLayerProps = {
 function ModalContent({ label, position, onClose, children }: ModalLayerProps): ReactElement {
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  // A percentage would not resolve on iOS, where Paper wraps the content in a view of automatic height.
+  const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_MARGIN;
   const isCovered = useRegisterModal();
+  useAnnouncement(label);
   return (
     <Animated.View
       aria-hidden={isCovered}
@@ -29,8 +36,8 @@ function ModalContent({ label, position, onClose, children }: ModalLayerProps): 
           visible
           onDismiss={onClose}
           overlayAccessibilityLabel="Close"
-          style={{ justifyContent: position, marginBottom: 0, paddingTop: 12 }}
-          contentContainerStyle={{ maxHeight: "100%", shadowOpacity: 0 }}
+          style={{ justifyContent: position, marginBottom: 0, paddingTop: TOP_MARGIN }}
+          contentContainerStyle={{ maxHeight, shadowOpacity: 0 }}
         >
           <View role="dialog" aria-label={label} className="shrink">
             {children}

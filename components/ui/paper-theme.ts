@@ -1,11 +1,12 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// DefaultTheme is MD3LightTheme. Paper's Babel plugin bundles every component for the latter name.
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { FONT_FAMILIES, type Palette, TYPE_SCALE } from "@/lib/theme/tokens";
 
 /** Overrides every colour that the Paper components in this directory read. */
 export function buildPaperTheme(colors: Palette, isDark: boolean, textScale: number): MD3Theme {
   const { card } = colors;
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     dark: isDark,
     fonts: configureFonts({
       config: {
@@ -17,7 +18,7 @@ export function buildPaperTheme(colors: Palette, isDark: boolean, textScale: num
       },
     }),
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.primaryForeground,
       primaryContainer: colors.primary,

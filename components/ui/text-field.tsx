@@ -1,4 +1,13 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react";
+import {
+  type ComponentProps,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { TextInput, View } from "react-native";
 import { MAX_COMBINED_TEXT_SCALE, TYPE_SCALE } from "@/lib/theme/tokens";
 import { mergeClassNames } from "./class-names";
@@ -6,7 +15,10 @@ import { Field } from "./field";
 import { Text } from "./text";
 import { useAppTheme } from "./theme-context";
 
-type TextFieldProps = ComponentProps<typeof TextInput> & {
+export type TextFieldRef = ComponentRef<typeof TextInput>;
+
+type TextFieldProps = Omit<ComponentProps<typeof TextInput>, "ref"> & {
+  ref?: RefObject<TextFieldRef | null>;
   label: string;
   /** Gives `label` to screen readers only. */
   isLabelHidden?: boolean;
@@ -16,6 +28,7 @@ type TextFieldProps = ComponentProps<typeof TextInput> & {
 };
 
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   error,
@@ -27,6 +40,15 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, textScale } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const ownRef = useRef<TextFieldRef>(null);
+  const inputRef = ref ?? ownRef;
+
+  // On iOS, `autoFocus` ignores `selectTextOnFocus`. The focus command honours it.
+  const selectsOnMount = props.autoFocus && props.selectTextOnFocus;
+  useEffect(() => {
+    if (selectsOnMount) inputRef.current?.focus();
+  }, [selectsOnMount, inputRef]);
+
   return (
     <Field label={isLabelHidden ? undefined : label} error={error}>
       <View
@@ -40,6 +62,7 @@ export function TextField({
       >
         {leading}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error}
           className="max-h-32 min-h-[46px] min-w-0 flex-1 px-0 py-3 font-normal text-foreground outline-none"

@@ -1,6 +1,9 @@
 import { UnsupportedSchemaError } from "@/lib/domain/repository";
 import type { SqlConnection, SqlDriver } from "./driver";
 
+/** An upper bound. With the default of 2,000, copying a long list spills pages before it commits. */
+const PAGE_CACHE_KIB = 32_000;
+
 /** Cascades deletes, and overwrites deleted rows with zeros. Has no effect inside a transaction. */
 export function setDeletionPragmas(connection: SqlConnection, state: "ON" | "OFF"): Promise<void> {
   return connection.executeScript(
@@ -39,6 +42,7 @@ export async function openMigratedConnection(
   try {
     await applyPendingMigrations(connection, migrations);
     await setDeletionPragmas(connection, "ON");
+    await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     return connection;
   } catch (error) {
     await connection.close();

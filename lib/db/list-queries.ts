@@ -14,7 +14,7 @@ import { getListItems, insertItems } from "./item-rows";
 import { buildCursorCondition, buildPage } from "./pagination";
 import { requireProfile } from "./profile-queries";
 import { items, lists } from "./schema";
-import { boughtLineTotalSum, lineTotalSum, unpricedItemCount } from "./sql-fragments";
+import { boughtLineTotalSum, lineTotalSum } from "./sql-fragments";
 
 const LIST_PAGE_SIZE = 15;
 
@@ -40,7 +40,7 @@ export async function getListSummaries(
       ...getTableColumns(lists),
       itemCount: count(items.listId),
       boughtItemCount: sql<number>`coalesce(sum(${items.bought}), 0)`,
-      unpricedItemCount,
+      unpricedItemCount: sql<number>`${count(items.listId)} - ${count(items.unitPrice)}`,
       plannedTotal: lineTotalSum,
       spentTotal: boughtLineTotalSum,
     })

@@ -15,7 +15,7 @@ import {
 import type { QueryContext } from "./database";
 import { buildCursorCondition, buildPage } from "./pagination";
 import { items, lists } from "./schema";
-import { buildJsonTable, lineTotalSum, unpricedItemCount } from "./sql-fragments";
+import { buildJsonTable, lineTotalSum } from "./sql-fragments";
 
 const PURCHASE_PAGE_SIZE = 50;
 
@@ -28,7 +28,11 @@ export async function getSpendingSummaries(
     [rangeIndex: number, category: ItemCategory, totalsJson: string | null]
   >(sql`
     select ranges.key, categories.value, (
-      select json_object('total', ${lineTotalSum}, 'purchaseCount', count(*), 'unpricedItemCount', ${unpricedItemCount})
+      select json_object(
+        'total', ${lineTotalSum},
+        'purchaseCount', count(*),
+        'unpricedItemCount', count(*) - count(${items.unitPrice})
+      )
       from ${items}
       where ${items.category} = categories.value
         and ${items.boughtAt} >= ranges.value ->> 'start'

@@ -17,9 +17,6 @@ export const lineTotalSum: SQL<number> = sql`coalesce(sum(${lineTotal}), 0)`;
 
 export const boughtLineTotalSum: SQL<number> = sql`coalesce(sum(${lineTotal}) filter (where ${items.bought}), 0)`;
 
-/** Counts a NOT NULL column, so that the empty side of an outer join counts as 0. */
-export const unpricedItemCount: SQL<number> = sql`count(${items.quantityMilli}) - count(${items.unitPrice})`;
-
 /** A table of `key` (index) and `value` rows. One bound parameter carries any number of values. */
 export function buildJsonTable(values: readonly unknown[]): SQL {
   return sql`json_each(${JSON.stringify(values)})`;

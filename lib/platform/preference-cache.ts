@@ -18,6 +18,5 @@ export const preferenceCache: PreferenceCache = {
   },
   writePreferences: ({ currencyCode, theme, largeText }) =>
     AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ currencyCode, theme, largeText })),
-  // The app stores this key alone. AsyncStorage.clear() can reject on iOS before the first write.
-  clearPreferences: () => AsyncStorage.removeItem(STORAGE_KEY),
+  clearPreferences: () => AsyncStorage.clear(),
 };
