@@ -8,8 +8,8 @@ config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push("wasm");
 
 module.exports = withNativeWind(config, {
-  input: "../global.css",
-  configPath: "../tailwind.config.js",
+  input: require.resolve("../global.css"),
+  configPath: require.resolve("../tailwind.config.js"),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

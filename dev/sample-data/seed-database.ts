@@ -18,6 +18,8 @@ export async function seedDatabase(
   });
   await database.runTransaction(async (context) => {
     if (await getProfile(context)) return;
+    // Up to 500 MB of page cache keeps a large seeding transaction in memory.
+    await context.connection.executeScript("PRAGMA cache_size = -500000");
     await createProfile(context, {
       currencyCode: "EUR",
       theme: "light",
