@@ -22,6 +22,9 @@ export const useSpendingStore = create<SpendingState>(() => ({
   selectedBarIndex: null,
 }));
 
+/** Unsent quick-add text by list ID, so that leaving a list does not lose it. */
+export const useQuickAddStore = create<Record<string, string>>(() => ({}));
+
 export function selectSetupCurrency(currencyCode: string): void {
   useSetupStore.setState({ currencyCode });
 }
@@ -43,5 +46,6 @@ export function selectSpendingBar(selectedBarIndex: number | null): void {
 export function resetUiStores(): void {
   useSetupStore.setState(useSetupStore.getInitialState());
   useHomeStore.setState(useHomeStore.getInitialState());
+  useQuickAddStore.setState({}, true);
   useSpendingStore.setState(useSpendingStore.getInitialState());
 }

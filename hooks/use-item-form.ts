@@ -13,7 +13,10 @@ export type ItemFormState = SchemaForm<ItemFormValues, ItemFormOutput> & {
   pricing: PricingPreview | null;
 };
 
-/** State and validation of both the Item Form and the price sheet. `savedItem` is null for a new item. */
+/**
+ * State and validation of both the Item Form and the price sheet. `savedItem` is null for a new
+ * item.
+ */
 export function useItemForm(savedItem: Item | null): ItemFormState {
   const { decimalSeparator } = useMoneyFormat();
   const form = useSchemaForm(

@@ -4,7 +4,9 @@ import { buildListFormValues, type ListFormValues } from "@/lib/domain/form-valu
 import { type SchemaForm, useSchemaForm } from "./use-schema-form";
 import { useMoneyFormat } from "./use-settings";
 
-/** State and validation of both the List Form and the rename dialog. `list` is null for a new list. */
+/**
+ * State and validation of both the List Form and the rename dialog. `list` is null for a new list.
+ */
 export function useListForm(list: ShoppingList | null): SchemaForm<ListFormValues, ListInput> {
   return useSchemaForm(
     listFormSchema,

@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 import type { Item, ItemDraft } from "@/lib/domain/entities";
 import type { InputErrorCode } from "@/lib/domain/parse-result";
 import { LINE_BREAK, parseItemLines, splitItemLines } from "@/lib/domain/quick-add/item-lines";
+import { useQuickAddStore } from "./ui-stores";
 import { useAddItems } from "./use-items";
 import { useMoneyFormat } from "./use-settings";
 import type { Write } from "./use-write";
@@ -31,7 +32,8 @@ function countLines(text: string): number {
 export function useQuickAdd(listId: string, onAdded: (items: Item[]) => void): QuickAdd {
   const { decimalSeparator } = useMoneyFormat();
   const addItems = useAddItems(listId);
-  const [text, setText] = useState("");
+  const text = useQuickAddStore((textByListId) => textByListId[listId] ?? "");
+  const setText = (newText: string): void => useQuickAddStore.setState({ [listId]: newText });
   const [pastedText, setPastedText] = useState<string | null>(null);
   const [pasteError, setPasteError] = useState<InputErrorCode | null>(null);
   const [result] = countLines(text) === 1 ? parseItemLines(text, decimalSeparator) : [];
@@ -42,7 +44,7 @@ export function useQuickAdd(listId: string, onAdded: (items: Item[]) => void): Q
     setPasteError(null);
     const added = await addItems([draft]);
     if (added.ok) onAdded(added.value);
-    else setText((newerText) => `${text}\n${newerText}`.trim());
+    else setText(`${text}\n${useQuickAddStore.getState()[listId] ?? ""}`.trim());
   }
 
   function reviewLines(lines: string): void {

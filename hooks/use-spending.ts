@@ -15,7 +15,9 @@ export function useSelectedPeriod(today: Date): Period {
   return { granularity, anchorDate: anchorDate ?? today };
 }
 
-/** Keeps the previous period's report while the next one loads, so the bars animate between them. */
+/**
+ * Keeps the previous period's report while the next one loads, so the bars animate between them.
+ */
 export function useSpendingReport(period: Period, today: Date): ReadState<SpendingReport> {
   return useDataQuery(
     ["spendingReport", getPeriodRange(period), today],

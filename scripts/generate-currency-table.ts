@@ -1,4 +1,6 @@
-/** Writes the table of legal-tender currencies from CLDR, because Hermes has no Intl.DisplayNames. */
+/**
+ * Writes the table of legal-tender currencies from CLDR, because Hermes has no Intl.DisplayNames.
+ */
 import { writeFileSync } from "node:fs";
 import currencyData from "cldr-core/supplemental/currencyData.json";
 import englishCurrencies from "cldr-numbers-full/main/en/currencies.json";

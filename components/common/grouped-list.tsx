@@ -5,6 +5,11 @@ import { GroupHeading } from "@/components/ui/group-heading";
 import { useMoneyFormat } from "@/hooks/use-settings";
 import type { GroupedRow } from "@/lib/domain/grouped-rows";
 
+/**
+ * Without a bound, a fast scroll through a growing list leaves ever more rows mounted off screen.
+ */
+const MAX_RECYCLED_ROW_COUNT = 16;
+
 type GroupedListProps<T> = Omit<FlashListProps<GroupedRow<T>>, "data" | "renderItem"> & {
   ref?: Ref<FlashListRef<GroupedRow<T>>>;
   rows: GroupedRow<T>[];
@@ -37,8 +42,10 @@ export function GroupedList<T>({ rows, renderValue, ...props }: GroupedListProps
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      // FlashList would otherwise scroll after the first visible row when it moves to another group.
+      // FlashList would otherwise scroll after the first visible row when it moves to
+      // another group.
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

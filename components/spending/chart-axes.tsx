@@ -13,7 +13,10 @@ const LABEL_BOX_WIDTH = 44;
 /** Below this column width, at normal text size, a weekday shrinks to its initial. */
 const MIN_WEEKDAY_WIDTH = 28;
 
-/** The columns carry each period and amount for screen readers, so the labels ignore the system scale. */
+/**
+ * The columns carry each period and amount for screen readers, so the labels ignore the system
+ * scale.
+ */
 function AxisLabel({ children }: { children: string }): ReactElement {
   return (
     <AmountText variant="caption" tone="muted" className="text-overline" allowFontScaling={false}>

@@ -18,7 +18,9 @@ type ChartColumnsProps = {
   onOpen: (bar: PeriodSpending) => void;
 };
 
-/** Full-height controls over the bars: an SVG shape has no role, and a short one cannot be tapped. */
+/**
+ * Full-height controls over the bars: an SVG shape has no role, and a short one cannot be tapped.
+ */
 export function ChartColumns({
   bars,
   plotWidth,

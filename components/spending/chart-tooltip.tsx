@@ -3,7 +3,9 @@ import { View } from "react-native";
 import { AmountText } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
-/** How far the tooltip may reach into the card's padding, which keeps its pointer off the corner. */
+/**
+ * How far the tooltip may reach into the card's padding, which keeps its pointer off the corner.
+ */
 const CARD_OVERHANG = 12;
 const POINTER_SIZE = 10;
 

@@ -16,7 +16,8 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactEl
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  // The animation follows the press, not `isChecked`, which also changes when a list recycles the row.
+  // The animation follows the press, not `isChecked`, which also changes when a list
+  // recycles the row.
   function handlePress(): void {
     scale.set(TOGGLE_START_SCALE);
     scale.set(withTiming(1, { duration: MOTION_DURATION_MS.short }));

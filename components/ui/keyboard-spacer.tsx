@@ -3,7 +3,10 @@ import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-/** As tall as the keyboard or the bottom safe area. Neither platform resizes the window for the keyboard. */
+/**
+ * As tall as the keyboard or the bottom safe area. Neither platform resizes the window for the
+ * keyboard.
+ */
 export function KeyboardSpacer(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   // The library reports the keyboard's height as a negative translation.

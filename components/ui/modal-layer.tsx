@@ -21,7 +21,8 @@ type ModalLayerProps = {
 function ModalContent({ label, position, onClose, children }: ModalLayerProps): ReactElement {
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  // A percentage would not resolve on iOS, where Paper wraps the content in a view of automatic height.
+  // A percentage would not resolve on iOS, where Paper wraps the content in a view of
+  // automatic height.
   const maxHeight = useSafeAreaFrame().height - useSafeAreaInsets().top - TOP_MARGIN;
   const isCovered = useRegisterModal();
   useAnnouncement(label);

@@ -15,7 +15,9 @@ export function useBottomBarHeight(): number {
   return useOverlayStore((state) => state.bottomBarHeight);
 }
 
-/** Counts the caller as an open modal while it is mounted. Returns whether a later one covers it. */
+/**
+ * Counts the caller as an open modal while it is mounted. Returns whether a later one covers it.
+ */
 export function useRegisterModal(): boolean {
   const modalId = useId();
   useEffect(() => {
@@ -28,7 +30,9 @@ export function useRegisterModal(): boolean {
   return useOverlayStore((state) => state.openModalIds.slice(0, -1).includes(modalId));
 }
 
-/** Adds and subtracts `height`, so the order in which two screens gain and lose focus is irrelevant. */
+/**
+ * Adds and subtracts `height`, so the order in which two screens gain and lose focus is irrelevant.
+ */
 export function useRegisterBottomBar(height: number): void {
   useEffect(() => {
     setOverlayState((state) => ({ bottomBarHeight: state.bottomBarHeight + height }));

@@ -7,7 +7,9 @@ const MIN_TITLE_WIDTH = 80;
 const MIN_LONG_TITLE_WIDTH = 150;
 const LONG_TITLE_LENGTH = 30;
 
-/** In a wrapping row, gives `title` the free width. An amount that leaves it too little wraps below. */
+/**
+ * In a wrapping row, gives `title` the free width. An amount that leaves it too little wraps below.
+ */
 export function useRowTitleStyle(title: string): ViewStyle {
   const minWidth = title.length > LONG_TITLE_LENGTH ? MIN_LONG_TITLE_WIDTH : MIN_TITLE_WIDTH;
   return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useCombinedTextScale() };

@@ -64,7 +64,10 @@ function renderToast(params: ToastConfigParams<unknown>): ReactElement | null {
 
 const TOAST_CONFIG: ToastConfig = { info: renderToast, error: renderToast };
 
-/** Places toasts above the keyboard and the bottom bar, or at the top while a sheet or dialog is open. */
+/**
+ * Places toasts above the keyboard and the bottom bar, or at the top while a sheet or dialog is
+ * open.
+ */
 export function ToastHost(): ReactElement {
   const topAreaHeight = useSafeAreaInsets().top + TOP_AREA_HEIGHT * useCombinedTextScale();
   const bottomBarHeight = useBottomBarHeight();

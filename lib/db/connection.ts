@@ -1,7 +1,9 @@
 import { UnsupportedSchemaError } from "@/lib/domain/repository";
 import type { SqlConnection, SqlDriver } from "./driver";
 
-/** An upper bound. With the default of 2,000, copying a long list spills pages before it commits. */
+/**
+ * An upper bound. With the default of 2,000, copying a long list spills pages before it commits.
+ */
 const PAGE_CACHE_KIB = 32_000;
 
 /** Cascades deletes, and overwrites deleted rows with zeros. Has no effect inside a transaction. */

@@ -34,7 +34,9 @@ type Database = {
 const CORRUPTION_MESSAGE =
   /disk image is malformed|malformed database schema|file is not a database/;
 
-/** Drizzle's error message lists the bound values, which are user data, so only its cause is kept. */
+/**
+ * Drizzle's error message lists the bound values, which are user data, so only its cause is kept.
+ */
 function sanitizeError(error: unknown): unknown {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   const corruptionMessage = CORRUPTION_MESSAGE.exec(String(cause))?.[0];

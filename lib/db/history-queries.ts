@@ -1,4 +1,6 @@
-/** Derives remembered categories and prices from `items`, so deleting an item forgets it everywhere. */
+/**
+ * Derives remembered categories and prices from `items`, so deleting an item forgets it everywhere.
+ */
 import { and, eq, inArray, isNotNull, ne, type SQL, sql } from "drizzle-orm";
 import { inferCategory } from "@/lib/domain/category-inference";
 import type { ItemCategory } from "@/lib/domain/entities";
@@ -11,7 +13,9 @@ import { buildJsonTable } from "./sql-fragments";
 type ItemRow = typeof items.$inferSelect;
 type RowsByNameKey = Map<string, ItemRow>;
 
-/** For each name key, returns the matching row with the greatest `timestampColumn`, else the newest. */
+/**
+ * For each name key, returns the matching row with the greatest `timestampColumn`, else the newest.
+ */
 async function getLatestRows(
   { db }: QueryContext,
   nameKeys: string[],

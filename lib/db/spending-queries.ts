@@ -19,7 +19,10 @@ import { buildJsonTable, lineTotalSum } from "./sql-fragments";
 
 const PURCHASE_PAGE_SIZE = 50;
 
-/** Each (range, category) pair is one contiguous span of `purchases_by_category`, so nothing is sorted. */
+/**
+ * Each (range, category) pair is one contiguous span of `purchases_by_category`, so nothing is
+ * sorted.
+ */
 export async function getSpendingSummaries(
   { db }: QueryContext,
   ranges: DateRange[],

@@ -41,7 +41,9 @@ function buildNamePrefixCondition(searchKey: string): SQL | undefined {
   return and(gte(items.nameKey, searchKey), lt(items.nameKey, searchKey + LAST_CODE_POINT));
 }
 
-/** A loose index scan: it seeks from one distinct name to the next instead of reading every item. */
+/**
+ * A loose index scan: it seeks from one distinct name to the next instead of reading every item.
+ */
 function buildWordPrefixCondition(searchKey: string): SQL {
   return sql`${items.nameKey} in (
     with recursive names(distinct_key) as (

@@ -7,7 +7,9 @@ const MAX_PRODUCT_WORD_COUNT = 4;
 /** Text after one of these qualifies the product: "tuna in olive oil", "milk (for the cake)". */
 const QUALIFIER_START = / (?:with|without|in|for|from|-) |[(,]/;
 
-/** Reduces a singular and its plural to one stem, which need not be a word. The first match applies. */
+/**
+ * Reduces a singular and its plural to one stem, which need not be a word. The first match applies.
+ */
 const STEM_RULES: [RegExp, string][] = [
   [/i(?:es?|s)?$/, "y"],
   [/(lea|loa|hal)ves$/, "$1f"],

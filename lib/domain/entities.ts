@@ -1,4 +1,6 @@
-/** Amounts are integer hundredths, quantities integer thousandths, timestamps ISO strings in UTC. */
+/**
+ * Amounts are integer hundredths, quantities integer thousandths, timestamps ISO strings in UTC.
+ */
 
 export const THEME_NAMES = ["light", "dark"] as const;
 export const LIST_TYPES = ["groceries", "home", "event", "other"] as const;

@@ -19,6 +19,7 @@ export const INPUT_ERROR_MESSAGES = {
   money_too_many_decimals: "Use at most 2 decimals",
   money_ambiguous: "Use at most 2 decimals. For a thousand, leave the separator out",
   money_too_large: "That amount is too large",
+  price_ambiguous: "Those numbers could be one price. Join them, or put @ before the price",
   price_too_large: "A price can be at most 1,000,000.00",
   budget_too_large: "A budget can be at most 1,000,000,000.00",
   quantity_too_many_decimals: "Use at most 3 decimals. The smallest quantity is 0.001",

@@ -1,4 +1,6 @@
-/** Labels come from date-fns, like the ranges: on Hermes, Intl and Date can disagree on the zone. */
+/**
+ * Labels come from date-fns, like the ranges: on Hermes, Intl and Date can disagree on the zone.
+ */
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
@@ -52,7 +54,9 @@ export function formatBucketName({ granularity, anchorDate }: Period): string {
   return format(anchorDate, granularity === "month" ? "MMM" : "EEE d");
 }
 
-/** Returns the text under a bar. A month's chart labels every seventh day and leaves the rest empty. */
+/**
+ * Returns the text under a bar. A month's chart labels every seventh day and leaves the rest empty.
+ */
 export function formatAxisLabel(chartGranularity: Granularity, bucketStart: Date): string {
   if (chartGranularity === "day") return format(bucketStart, "EEE");
   if (chartGranularity === "year") return format(bucketStart, "MMMMM");

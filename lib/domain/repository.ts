@@ -1,4 +1,6 @@
-/** The contract between the screens and storage. Calls run one at a time, and each write is atomic. */
+/**
+ * The contract between the screens and storage. Calls run one at a time, and each write is atomic.
+ */
 import type {
   Item,
   ItemCategory,

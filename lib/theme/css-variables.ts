@@ -1,6 +1,8 @@
 import { PALETTES, type Palette } from "./tokens";
 
-/** Returns [kebab-case name, colour] pairs. Category colours are passed as props, not as classes. */
+/**
+ * Returns [kebab-case name, colour] pairs. Category colours are passed as props, not as classes.
+ */
 function getColorEntries({ category: _category, ...colors }: Palette): [string, string][] {
   return Object.entries(colors).map(([name, color]) => [
     name.replace(/[A-Z]/g, "-$&").toLowerCase(),

@@ -1,5 +1,14 @@
 /** Design tokens. The Tailwind configuration and the Paper theme both derive from this file. */
 
+const themeIndependentColors = {
+  heroForeground: "#F6F8FA",
+  heroMutedForeground: "#C6D1DC",
+  heroWarning: "#FFC48A",
+  heroBar: "#8FA5BA",
+  heroTrack: "#FFFFFF29",
+  scrim: "#00000099",
+};
+
 const lightPalette = {
   background: "#EDF0F3",
   card: "#FFFFFF",
@@ -19,12 +28,7 @@ const lightPalette = {
   destructiveForeground: "#FFFFFF",
   heroStart: "#3F5163",
   heroEnd: "#1C2631",
-  heroForeground: "#F6F8FA",
-  heroMutedForeground: "#C6D1DC",
-  heroWarning: "#FFC48A",
-  heroBar: "#8FA5BA",
-  heroTrack: "#FFFFFF29",
-  scrim: "#00000099",
+  ...themeIndependentColors,
   category: {
     produce: "#2A7343",
     dairy: "#2563A0",
@@ -58,12 +62,7 @@ const darkPalette: Palette = {
   destructiveForeground: "#2A0705",
   heroStart: "#3B4A59",
   heroEnd: "#1D2731",
-  heroForeground: "#F6F8FA",
-  heroMutedForeground: "#C6D1DC",
-  heroWarning: "#FFC48A",
-  heroBar: "#8FA5BA",
-  heroTrack: "#FFFFFF29",
-  scrim: "#00000099",
+  ...themeIndependentColors,
   category: {
     produce: "#7CCB93",
     dairy: "#86BAF0",

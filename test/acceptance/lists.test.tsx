@@ -3,22 +3,22 @@ import { PALETTES } from "@/lib/theme/tokens";
 import { BREAD, MILK } from "../support/builders";
 import { NOW, renderApp, renderListDetail } from "../support/render-app";
 import { createDatabaseWithProfile, createTestDatabase } from "../support/test-database";
-import { enterText, getControl, press } from "../support/user-actions";
+import { enterText, getControl, pressControls } from "../support/user-actions";
 
 async function addItemByForm(name, quantity, price) {
-  await press("New item with details");
+  await pressControls("New item with details");
   await enterText("Name", name);
   await enterText("Quantity", quantity);
   await enterText("Unit price", price);
-  await press("Save");
+  await pressControls("Save");
 }
 
 test("1. first run with EUR leads to the empty Home", async () => {
   const { repository } = await renderApp(createTestDatabase());
 
-  await press(/^Currency/);
+  await pressControls(/^Currency/);
   await enterText("Search currencies", "eur");
-  await press("Euro, EUR", "Start");
+  await pressControls("Euro, EUR", "Start");
 
   expect(screen.getByText("No lists yet")).toBeOnTheScreen();
   expect(await repository.getProfile()).toMatchObject({ currencyCode: "EUR" });
@@ -27,10 +27,10 @@ test("1. first run with EUR leads to the empty Home", async () => {
 test("2. a new list shows 0/0, €0.00 and an empty budget bar", async () => {
   await renderApp(await createDatabaseWithProfile());
 
-  await press("Create list");
+  await pressControls("Create list");
   await enterText("Name", "Weekly");
   await enterText("Budget (optional)", "50.00");
-  await press("Save");
+  await pressControls("Save");
 
   expect(screen.getByText("0/0 bought")).toBeOnTheScreen();
   expect(getControl("Weekly, 0/0 bought, €0.00, of €50.00")).toBeOnTheScreen();
@@ -61,7 +61,7 @@ test("7. Share passes both kinds of item and the Total line to the share sheet",
     items: [{ ...MILK, boughtAt: NOW }, BREAD],
   });
 
-  await press("Share");
+  await pressControls("Share");
 
   expect(services.shareText).toHaveBeenCalledWith(
     "Weekly\n[ ] Bread — 1 pcs — €2.50\n[x] Milk — 2 pcs — €2.40\nTotal: €4.90 (Budget: €50.00)",
@@ -70,7 +70,7 @@ test("7. Share passes both kinds of item and the Total line to the share sheet",
 
 test("9. quantity 0 and price 1.234 show errors and disable Save", async () => {
   await renderListDetail({ items: [MILK] });
-  await press(/^Edit Milk/);
+  await pressControls(/^Edit Milk/);
 
   await enterText("Quantity", "0");
   await enterText("Unit price", "1.234");

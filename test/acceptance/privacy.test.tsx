@@ -12,7 +12,7 @@ import {
   confirmAccountDeletion,
   enterText,
   getControl,
-  press,
+  pressControls,
 } from "../support/user-actions";
 
 afterEach(() => onlineManager.setOnline(true));
@@ -23,7 +23,7 @@ test("11. Delete Account shows first run, and no data remains after a restart", 
   await storeList(database.repository, { name: "Party", items: [BREAD] });
   await renderApp(database);
 
-  await press("Settings", "Dark", "Delete Account");
+  await pressControls("Settings", "Dark", "Delete Account");
   await confirmAccountDeletion();
   expect(getControl("Start")).toBeOnTheScreen();
 
@@ -46,13 +46,13 @@ test("12. every screen works offline, with no request and no permission prompt",
   onlineManager.setOnline(false);
   const { services } = await renderApp(createTestDatabase());
 
-  await press(/^Currency/, "Back", "Start", "Create list");
+  await pressControls(/^Currency/, "Back", "Start", "Create list");
   await enterText("Name", "Weekly");
-  await press("Save", /^Weekly,/);
+  await pressControls("Save", /^Weekly,/);
   await addItemByLine("2 Milk 1.20");
-  await press("Milk", "Share", /^Edit Milk/, "Save", "Back", "Spending", /^Dairy,/);
+  await pressControls("Milk", "Share", /^Edit Milk/, "Save", "Back", "Spending", /^Dairy,/);
   expect(getControl("Edit Milk, Weekly · 2 pcs, $2.40")).toBeOnTheScreen();
-  await press("Back", "Back", "Settings", /^Currency/, "Back", "Delete Account");
+  await pressControls("Back", "Back", "Settings", /^Currency/, "Back", "Delete Account");
   await confirmAccountDeletion();
 
   expect(getControl("Start")).toBeOnTheScreen();

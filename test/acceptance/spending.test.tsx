@@ -6,13 +6,13 @@ import {
   getControl,
   getControlLabels,
   longPressList,
-  press,
+  pressControls,
 } from "../support/user-actions";
 
 test("4. a bought item appears in today's total and in its category", async () => {
   await renderListDetail({ items: [MILK, BREAD] });
 
-  await press("Milk", "Back", "Spending", "Day");
+  await pressControls("Milk", "Back", "Spending", "Day");
 
   expect(screen.getByLabelText("Spent today €2.40")).toBeOnTheScreen();
   expect(getControl("Dairy, €2.40, 100%")).toBeOnTheScreen();
@@ -26,7 +26,7 @@ test("6. the year chart has 12 bars, two non-zero, and a pressed bar shows its a
     ],
   });
 
-  await press("Spending", "Year", "Previous year", /^August 2026:/);
+  await pressControls("Spending", "Year", "Previous year", /^August 2026:/);
 
   const barLabels = getControlLabels("button", /2026: €/);
   expect(barLabels).toHaveLength(12);
@@ -42,7 +42,7 @@ test("8. an unpriced purchase is counted and leaves the total unchanged", async 
   await storeList(repository, { name: "Earlier", items: [{ ...MILK, boughtAt: NOW }] });
 
   await addItemByLine("Soap");
-  await press("Soap", "Back", "Spending");
+  await pressControls("Soap", "Back", "Spending");
 
   expect(screen.getByText("1 items without price")).toBeOnTheScreen();
   expect(screen.getByLabelText("Spent today €2.40")).toBeOnTheScreen();
@@ -50,12 +50,12 @@ test("8. an unpriced purchase is counted and leaves the total unchanged", async 
 
 test("10. a deleted list leaves Home and Spending", async () => {
   const { list } = await renderHome({ items: [{ ...MILK, boughtAt: NOW }] });
-  await press("Spending", "Back");
+  await pressControls("Spending", "Back");
 
   await longPressList(list.id);
-  await press("Delete", "Delete list");
+  await pressControls("Delete", "Delete list");
 
   expect(screen.getByText("No lists yet")).toBeOnTheScreen();
-  await press("Spending");
+  await pressControls("Spending");
   expect(screen.getByText("No purchases in this period")).toBeOnTheScreen();
 });

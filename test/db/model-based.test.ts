@@ -123,7 +123,8 @@ test("4,000 overlapping random operations agree with the reference model", async
   const drafts = await fc.sample(draftArbitrary, { seed: SEED, numRuns: 500 });
 
   for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++) {
-    // A batch is drawn first and started at once, so an operation can hit a record deleted before it.
+    // A batch is drawn first and started at once, so an operation can hit a record
+    // deleted before it.
     const operations = Array.from({ length: OPERATIONS_PER_BATCH }, () =>
       drawOperation(random, model, drafts),
     );

@@ -1,4 +1,6 @@
-/** A fixture of a released format is never edited. Later releases must open it through migrations. */
+/**
+ * A fixture of a released format is never edited. Later releases must open it through migrations.
+ */
 import { readFileSync } from "node:fs";
 import { createTestDatabase } from "../support/test-database";
 

@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 import { getButton, getField, openPreview, tapControls, test } from "./support/preview";
 
-/** From first run to a list "Weekly" with a budget of €50.00, 2 Milk at €1.20 and Bread at €2.50. */
+/**
+ * From first run to a list "Weekly" with a budget of €50.00, 2 Milk at €1.20 and Bread at €2.50.
+ */
 async function planFirstList(page) {
   await openPreview(page);
   await tapControls(page, /^Currency/);

@@ -7,7 +7,7 @@ import {
   enterText,
   getControl,
   getControlLabels,
-  press,
+  pressControls,
   queryControl,
   runAction,
 } from "../support/user-actions";
@@ -20,33 +20,33 @@ test("going over budget is announced", async () => {
 });
 
 test("a field error is announced", async () => {
-  await press(/^Edit Milk/);
+  await pressControls(/^Edit Milk/);
   await enterText("Quantity", "0");
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Must be more than 0");
 });
 
 test("a toast is announced", async () => {
-  await press("List menu", "Archive");
+  await pressControls("List menu", "Archive");
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Weekly archived");
 });
 
 test("a sheet hides the screen behind it from screen readers", async () => {
-  await press("List menu");
+  await pressControls("List menu");
   expect(queryControl("Milk")).toBeNull();
 });
 
 test("a dialog hides the sheet behind it from screen readers", async () => {
-  await press(/^Change price/);
+  await pressControls(/^Change price/);
   await enterText("Unit price", "2");
 
-  await press("Close");
+  await pressControls("Close");
 
   expect(getControlLabels("button")).toEqual(["Close", "Discard", "Keep editing"]);
 });
 
 test("Android's back key closes a sheet and stays on the screen", async () => {
   const addBackListener = jest.spyOn(BackHandler, "addEventListener");
-  await press("List menu");
+  await pressControls("List menu");
   const [, handleBackPress] = addBackListener.mock.lastCall;
 
   await runAction(() => expect(handleBackPress()).toBe(true));

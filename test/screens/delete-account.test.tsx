@@ -7,7 +7,7 @@ import {
   confirmAccountDeletion,
   enterText,
   getControl,
-  press,
+  pressControls,
   queryControl,
   runAction,
 } from "../support/user-actions";
@@ -19,12 +19,12 @@ beforeEach(async () => {
 });
 
 async function deleteAccount() {
-  await press("Settings", "Dark", "Delete Account");
+  await pressControls("Settings", "Dark", "Delete Account");
   await confirmAccountDeletion();
 }
 
 test("the dialog names what will be erased", async () => {
-  await press("Settings", "Delete Account");
+  await pressControls("Settings", "Delete Account");
   expect(screen.getByText(/^This erases 1 list, 2 items, all spending history/)).toBeOnTheScreen();
 });
 
@@ -34,7 +34,7 @@ test.each([
   ["DELETE!", false],
   [" DELETE ", true],
 ])("typing %j gives enabled=%s", async (text, isEnabled) => {
-  await press("Settings", "Delete Account");
+  await pressControls("Settings", "Delete Account");
   await enterText("Type DELETE to confirm", text);
   expect(getControl("Delete everything").props.accessibilityState.disabled).toBe(!isEnabled);
 });
@@ -54,16 +54,23 @@ test("a new profile sees no cached data", async () => {
   await deleteAccount();
   jest.spyOn(app.repository, "hasLists").mockReturnValue(new Promise(() => {}));
 
-  await press("Start");
+  await pressControls("Start");
 
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });
 
 test("a new profile starts with default settings", async () => {
-  await press(/^Weekly/, "List menu", "Sort by category", "Keep screen on", "Close", "Back");
+  await pressControls(
+    /^Weekly/,
+    "List menu",
+    "Sort by category",
+    "Keep screen on",
+    "Close",
+    "Back",
+  );
   await deleteAccount();
 
-  await press("Start");
+  await pressControls("Start");
 
   expect(await app.repository.getProfile()).toMatchObject({
     currencyCode: "USD",
@@ -74,17 +81,17 @@ test("a new profile starts with default settings", async () => {
 });
 
 test("the interface stores are reset", async () => {
-  await press("Archived");
+  await pressControls("Archived");
   await deleteAccount();
   expect(useHomeStore.getState()).toEqual({ listStatus: "active" });
 });
 
 test("a pending Undo is discarded", async () => {
-  await press(/^Weekly/, /^Edit Milk/, "Delete", "Back");
+  await pressControls(/^Weekly/, /^Edit Milk/, "Delete", "Back");
   expect(getControl("Undo")).toBeOnTheScreen();
 
   await deleteAccount();
-  await press("Start");
+  await pressControls("Start");
 
   expect(queryControl("Undo")).toBeNull();
 });
@@ -117,7 +124,7 @@ describe.each([
   });
 
   test("Retry finishes the clean-up and leads through first run to Home", async () => {
-    await press("Retry", "Start");
+    await pressControls("Retry", "Start");
 
     expect(cleanupStep).toHaveBeenCalledTimes(2);
     expect(screen.getByText("No lists yet")).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { screen } from "expo-router/testing-library";
 import { buildDraft, CHEDDAR, LEMONS, MILK } from "../support/builders";
 import { renderHome, renderListDetail } from "../support/render-app";
-import { doublePress, enterText, getControl, press } from "../support/user-actions";
+import { doublePressControl, enterText, getControl, pressControls } from "../support/user-actions";
 
 async function renderItemForm(item, options) {
   const app = await renderListDetail({ items: [item] }, options);
-  await press(/^Edit /);
+  await pressControls(/^Edit /);
   return app;
 }
 
@@ -14,15 +14,15 @@ describe("List Form", () => {
 
   beforeEach(async () => {
     ({ repository } = await renderHome());
-    await press("New list");
+    await pressControls("New list");
   });
 
   test("rejects an empty name inline until one is typed", async () => {
-    await press("Save");
+    await pressControls("Save");
     expect(screen.getByText("Enter a name")).toBeOnTheScreen();
 
     await enterText("Name", "Party");
-    await press("Save");
+    await pressControls("Save");
     expect(getControl(/^Party/)).toBeOnTheScreen();
   });
 
@@ -31,7 +31,7 @@ describe("List Form", () => {
     await enterText("Budget (optional)", "1.234,56");
     await enterText("Name", "Party");
     await enterText("Note (optional)", "Six guests");
-    await press("Event", "Save");
+    await pressControls("Event", "Save");
 
     const { rows } = await repository.getListSummaries("active", null);
     expect(rows[0]).toMatchObject({
@@ -44,19 +44,19 @@ describe("List Form", () => {
 
   test("saves once on a double press", async () => {
     await enterText("Name", "Party");
-    await doublePress("Save");
+    await doublePressControl("Save");
     expect(await repository.getRecordCounts()).toMatchObject({ listCount: 2 });
   });
 
   test("keeps its input when the user declines to discard it", async () => {
     await enterText("Name", "Party");
-    await press("Back", "Keep editing");
+    await pressControls("Back", "Keep editing");
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Party");
   });
 
   test("closes without saving on Discard", async () => {
     await enterText("Name", "Party");
-    await press("Back", "Discard");
+    await pressControls("Back", "Discard");
 
     expect(getControl("New list")).toBeOnTheScreen();
     expect(await repository.getRecordCounts()).toMatchObject({ listCount: 1 });
@@ -84,7 +84,7 @@ describe("Item Form", () => {
     await renderItemForm(MILK);
 
     await enterText("Unit price", "1.35");
-    await press("Save", /^Edit Milk/);
+    await pressControls("Save", /^Edit Milk/);
 
     expect(screen.getByLabelText("Unit price")).toHaveDisplayValue("1.35");
   });
@@ -95,7 +95,7 @@ describe("Item Form", () => {
     await enterText("Unit price", "12.90");
     expect(getControl("Save")).toBeDisabled();
 
-    await press("per kg, €4.52", "Save");
+    await pressControls("per kg, €4.52", "Save");
     expect(await getStoredItems()).toMatchObject([CHEDDAR]);
   });
 
@@ -110,14 +110,14 @@ describe("Item Form", () => {
 
     await enterText("Quantity", "6");
     await enterText("Unit price", "");
-    await press("Save");
+    await pressControls("Save");
 
     expect(getControl("Add price for Lemons")).toBeOnTheScreen();
   });
 
   test("discards a picked basis when the unit moves into g", async () => {
     await renderItemForm(MILK);
-    await press(/^for all/, "g");
+    await pressControls(/^for all/, "g");
     expect(screen.getByText("Choose what this price is for")).toBeOnTheScreen();
   });
 
@@ -130,9 +130,9 @@ describe("Item Form", () => {
   test("keeps a picked category when the name changes", async () => {
     const { getStoredItems } = await renderItemForm(MILK);
 
-    await press("Drinks");
+    await pressControls("Drinks");
     await enterText("Name", "Bread");
-    await press("Save");
+    await pressControls("Save");
 
     expect(await getStoredItems()).toMatchObject([{ name: "Bread", category: "drinks" }]);
   });
@@ -140,10 +140,10 @@ describe("Item Form", () => {
   test("offers Undo on List Detail after Delete", async () => {
     await renderItemForm(MILK);
 
-    await press("Delete");
+    await pressControls("Delete");
     expect(screen.getByText("Add your first item")).toBeOnTheScreen();
 
-    await press("Undo");
+    await pressControls("Undo");
     expect(getControl("Milk")).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,7 @@ import {
   getControl,
   getControlLabels,
   longPressList,
-  press,
+  pressControls,
   queryControl,
   runAction,
 } from "../support/user-actions";
@@ -66,15 +66,15 @@ describe("long-press menu", () => {
   });
 
   test("Rename changes the row", async () => {
-    await press("Rename");
+    await pressControls("Rename");
     await enterText("Name", " Market ");
-    await press("Save");
+    await pressControls("Save");
 
     expect(getControl("Market, 1/2 bought, €4.90")).toBeOnTheScreen();
   });
 
   test("Duplicate adds an unbought copy", async () => {
-    await press("Duplicate");
+    await pressControls("Duplicate");
     expect(getControlLabels("button", /^Weekly/).sort()).toEqual([
       "Weekly (copy), 0/2 bought, €4.90",
       "Weekly, 1/2 bought, €4.90",
@@ -82,27 +82,27 @@ describe("long-press menu", () => {
   });
 
   test("Archive moves the row under Archived, with its date", async () => {
-    await press("Archive");
+    await pressControls("Archive");
     expect(screen.getByText("No active lists")).toBeOnTheScreen();
 
-    await press("Archived");
+    await pressControls("Archived");
     expect(screen.getByText("1/2 bought · 9 Jan")).toBeOnTheScreen();
   });
 
   test("Undo reverses Archive", async () => {
-    await press("Archive", "Undo");
+    await pressControls("Archive", "Undo");
     expect(getControl(/^Weekly/)).toBeOnTheScreen();
   });
 
   test("Delete names the amount that leaves Spending", async () => {
-    await press("Delete");
+    await pressControls("Delete");
     expect(
       screen.getByText(/Its 2 items go with it, and €2\.40 leaves your spending/),
     ).toBeOnTheScreen();
   });
 
   test("Archive instead keeps the spending", async () => {
-    await press("Delete", "Archive instead");
+    await pressControls("Delete", "Archive instead");
 
     expect(queryControl(/^Weekly/)).toBeNull();
     expect(screen.getByText("€2.40 today")).toBeOnTheScreen();
@@ -127,7 +127,7 @@ test("a failed read offers Retry, which loads the lists", async () => {
   expect(screen.getByText("Couldn't load your lists")).toBeOnTheScreen();
 
   await app.clearFaults();
-  await press("Retry");
+  await pressControls("Retry");
 
   expect(getControl(/^Weekly/)).toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ test.each([
   await renderHome({}, { initialUrl });
   expect(screen.getByText(title)).toBeOnTheScreen();
 
-  await press(buttonLabel);
+  await pressControls(buttonLabel);
 
   expect(getControl(/^Weekly/)).toBeOnTheScreen();
 });

@@ -2,12 +2,12 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { BREAD, buildDraft, MILK } from "../support/builders";
 import { NOW, renderListDetail, restartApp } from "../support/render-app";
 import {
-  doublePress,
+  doublePressControl,
   enterText,
   fireControlEvent,
   getControl,
   getControlLabels,
-  press,
+  pressControls,
   queryControl,
 } from "../support/user-actions";
 
@@ -18,7 +18,7 @@ describe("marking an item bought", () => {
     const { repository } = await renderListDetail({ items: [MILK, BREAD] });
     jest.spyOn(repository, "setItemBought").mockReturnValue(new Promise(() => {}));
 
-    await press("Milk");
+    await pressControls("Milk");
 
     expect(getControl("Milk")).toBeChecked();
     expect(screen.getByLabelText("Spent €2.40")).toBeOnTheScreen();
@@ -26,7 +26,7 @@ describe("marking an item bought", () => {
 
   test("plays a haptic", async () => {
     const { services } = await renderListDetail({ items: [MILK] });
-    await press("Milk");
+    await pressControls("Milk");
     expect(services.playHaptic).toHaveBeenCalledTimes(1);
   });
 
@@ -43,10 +43,10 @@ describe("marking an item bought", () => {
     const { repository } = await renderListDetail({ items: [MILK] });
     const getListSummaries = jest.spyOn(repository, "getListSummaries");
 
-    await press("Milk");
+    await pressControls("Milk");
     expect(getListSummaries).not.toHaveBeenCalled();
 
-    await press("Back");
+    await pressControls("Back");
     expect(getControl("Weekly, 1/1 bought, €2.40")).toBeOnTheScreen();
   });
 });
@@ -57,7 +57,7 @@ describe.each([
     "Milk deleted",
     () => fireControlEvent(getControl(/^Edit Milk/), "accessibilityAction"),
   ],
-  ["unmarking", "Milk unticked", () => press("Milk")],
+  ["unmarking", "Milk unticked", () => pressControls("Milk")],
 ])("%s an earlier purchase", (_title, message, removePurchase) => {
   test("says how much left Spending", async () => {
     await renderListDetail({ items: [EARLIER_MILK] });
@@ -69,7 +69,7 @@ describe.each([
     const { items, getStoredItems } = await renderListDetail({ items: [EARLIER_MILK, BREAD] });
 
     await removePurchase();
-    await press("Undo");
+    await pressControls("Undo");
 
     expect(await getStoredItems()).toEqual(items);
     expect(getControl("Milk")).toBeChecked();
@@ -94,9 +94,9 @@ test("warns at exactly 100% of the budget", async () => {
 test("Set budget leads to a remaining figure", async () => {
   await renderListDetail({ items: [MILK] });
 
-  await press("Set budget");
+  await pressControls("Set budget");
   await enterText("Budget (optional)", "10");
-  await press("Save");
+  await pressControls("Save");
 
   expect(screen.getByLabelText("Remaining €7.60")).toBeOnTheScreen();
 });
@@ -104,23 +104,23 @@ test("Set budget leads to a remaining figure", async () => {
 test("an archived list says so until it is unarchived", async () => {
   await renderListDetail();
 
-  await press("List menu", "Archive");
+  await pressControls("List menu", "Archive");
   expect(screen.getByText("This list is archived")).toBeOnTheScreen();
 
-  await press("List menu", "Unarchive");
+  await pressControls("List menu", "Unarchive");
   expect(screen.queryByText("This list is archived")).toBeNull();
 });
 
 test("deleting the open list returns to Home", async () => {
   await renderListDetail();
-  await press("List menu", "Delete", "Delete list");
+  await pressControls("List menu", "Delete", "Delete list");
   expect(screen.getByText("No lists yet")).toBeOnTheScreen();
 });
 
 test("Sort by category is remembered after a restart", async () => {
   const app = await renderListDetail({ items: [BREAD, MILK, buildDraft("Apples")] });
 
-  await press("List menu", "Sort by category");
+  await pressControls("List menu", "Sort by category");
   await restartApp(app, { initialUrl: `/lists/${app.list.id}` });
 
   expect(getControlLabels("checkbox")).toEqual(["Apples", "Milk", "Bread"]);
@@ -129,7 +129,7 @@ test("Sort by category is remembered after a restart", async () => {
 test("Keep screen on applies only while List Detail is in view", async () => {
   const { services } = await renderListDetail({ items: [MILK] });
 
-  await press("List menu", "Keep screen on", "Edit list", "Back", "Back");
+  await pressControls("List menu", "Keep screen on", "Edit list", "Back", "Back");
 
   expect(services.setKeepAwake.mock.calls.flat()).toEqual([true, false, true, false]);
 });
@@ -151,7 +151,7 @@ describe("Shop again", () => {
   test("opens a copy with the same name, budget and prices, and nothing bought", async () => {
     await renderListDetail(BOUGHT_LIST);
 
-    await press("List menu", "Shop again");
+    await pressControls("List menu", "Shop again");
 
     expect(screen.getByRole("heading", { name: "Weekly" })).toBeOnTheScreen();
     expect(screen.getByText("0/2 bought")).toBeOnTheScreen();
@@ -160,13 +160,13 @@ describe("Shop again", () => {
 
   test("makes one copy on a double press", async () => {
     const { repository } = await renderListDetail(BOUGHT_LIST);
-    await doublePress("Shop again");
+    await doublePressControl("Shop again");
     expect(await repository.getRecordCounts()).toMatchObject({ listCount: 2 });
   });
 
   test("counts two trips of €4.90 as €9.80", async () => {
     await renderListDetail(BOUGHT_LIST);
-    await press("Shop again", "Milk", "Bread", "Back");
+    await pressControls("Shop again", "Milk", "Bread", "Back");
     expect(screen.getByText("€9.80 today")).toBeOnTheScreen();
   });
 });
@@ -174,13 +174,13 @@ describe("Shop again", () => {
 describe("Share", () => {
   test("shows nothing when it is cancelled", async () => {
     await renderListDetail({}, { shareText: async () => ({ action: "dismissedAction" }) });
-    await press("Share");
+    await pressControls("Share");
     expect(screen.queryByText(/^Couldn't/)).toBeNull();
   });
 
   test("shows a toast when it fails", async () => {
     await renderListDetail({}, { shareText: () => Promise.reject(new Error("No activity")) });
-    await press("Share");
+    await pressControls("Share");
     expect(screen.getByText("Couldn't share the list — try again")).toBeOnTheScreen();
   });
 });

@@ -1,17 +1,17 @@
 import { screen } from "expo-router/testing-library";
 import { buildDraft, CHEDDAR, MILK, storeList } from "../support/builders";
 import { renderListDetail } from "../support/render-app";
-import { enterText, getControl, press, queryControl } from "../support/user-actions";
+import { enterText, getControl, pressControls, queryControl } from "../support/user-actions";
 
 const SOAP = buildDraft("Soap");
 
 test("prices and marks an item bought in 2 taps", async () => {
   const { getStoredItems } = await renderListDetail({ items: [SOAP] });
 
-  await press("Add price for Soap");
+  await pressControls("Add price for Soap");
   expect(screen.getByLabelText("Unit price")).toHaveProp("autoFocus", true);
   await enterText("Unit price", "1,99");
-  await press("Save and tick");
+  await pressControls("Save and tick");
 
   expect(await getStoredItems()).toMatchObject([{ unitPrice: 199, bought: true }]);
 });
@@ -19,9 +19,9 @@ test("prices and marks an item bought in 2 taps", async () => {
 test("Save leaves the item to buy", async () => {
   const { getStoredItems } = await renderListDetail({ items: [SOAP] });
 
-  await press("Add price for Soap");
+  await pressControls("Add price for Soap");
   await enterText("Unit price", "1.99");
-  await press("Save");
+  await pressControls("Save");
 
   expect(await getStoredItems()).toMatchObject([{ unitPrice: 199, bought: false }]);
 });
@@ -29,7 +29,7 @@ test("Save leaves the item to buy", async () => {
 test("shows the budget left with the new price in place of the old one", async () => {
   await renderListDetail({ budget: 1000, items: [MILK] });
 
-  await press(/^Change price/);
+  await pressControls(/^Change price/);
   await enterText("Unit price", "2");
 
   expect(screen.getByText("€6.00 left after")).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test("shows the last price paid", async () => {
     items: [{ ...SOAP, unitPrice: 179, boughtAt: "2026-12-12T10:00" }],
   });
 
-  await press("Add price for Soap");
+  await pressControls("Add price for Soap");
 
   expect(screen.getByText("Last paid €1.79 · 12 Dec")).toBeOnTheScreen();
 });
@@ -51,10 +51,10 @@ test("a bought item has only Save, which keeps its boughtAt", async () => {
     items: [{ ...MILK, boughtAt: "2027-01-02T10:00" }],
   });
 
-  await press(/^Change price/);
+  await pressControls(/^Change price/);
   expect(queryControl("Save and tick")).toBeNull();
   await enterText("Unit price", "2");
-  await press("Save");
+  await pressControls("Save");
 
   expect(await getStoredItems()).toEqual([{ ...items[0], unitPrice: 200 }]);
 });
@@ -62,20 +62,20 @@ test("a bought item has only Save, which keeps its boughtAt", async () => {
 test("a first price in g takes a third tap, for the basis", async () => {
   const { getStoredItems } = await renderListDetail({ items: [{ ...CHEDDAR, unitPrice: null }] });
 
-  await press("Add price for Cheddar");
+  await pressControls("Add price for Cheddar");
   await enterText("Unit price", "12.90");
   expect(getControl("Save and tick")).toBeDisabled();
-  await press("per kg, €4.52", "Save and tick");
+  await pressControls("per kg, €4.52", "Save and tick");
 
   expect(await getStoredItems()).toMatchObject([{ ...CHEDDAR, bought: true }]);
 });
 
 test("closing it with a typed price asks first", async () => {
   await renderListDetail({ items: [SOAP] });
-  await press("Add price for Soap");
+  await pressControls("Add price for Soap");
   await enterText("Unit price", "1.99");
 
-  await press("Close", "Keep editing");
+  await pressControls("Close", "Keep editing");
 
   expect(screen.getByLabelText("Unit price")).toHaveDisplayValue("1.99");
 });

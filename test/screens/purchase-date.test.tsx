@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 import { BREAD, buildDraft, MILK } from "../support/builders";
 import { NOW, renderListDetail } from "../support/render-app";
-import { enterText, getControl, pickDate, press } from "../support/user-actions";
+import { enterText, getControl, pickDate, pressControls } from "../support/user-actions";
 
 const DECEMBER_NOON = new Date("2026-12-31T12:00").toISOString();
 
@@ -23,15 +23,15 @@ async function getStoredDates() {
 }
 
 test("Bought on moves one purchase", async () => {
-  await press(/^Edit Milk/, "Bought on, Today");
+  await pressControls(/^Edit Milk/, "Bought on, Today");
   await pickDate("2026-12-31");
-  await press("Save");
+  await pressControls("Save");
 
   expect(await getStoredDates()).toEqual([DECEMBER_NOON, items[1].boughtAt, null]);
 });
 
 test("a future date is refused", async () => {
-  await press(/^Edit Milk/, "Bought on, Today");
+  await pressControls(/^Edit Milk/, "Bought on, Today");
   await pickDate("2027-01-10");
 
   expect(screen.getByText(/^That date is in the future/)).toBeOnTheScreen();
@@ -39,24 +39,24 @@ test("a future date is refused", async () => {
 });
 
 test("another edit keeps boughtAt", async () => {
-  await press(/^Edit Bread/);
+  await pressControls(/^Edit Bread/);
   await enterText("Unit price", "3");
-  await press("Save");
+  await pressControls("Save");
 
   expect((await getStoredItems())[1]).toEqual({ ...items[1], unitPrice: 300 });
 });
 
 test("the list menu moves every bought item", async () => {
-  await press("List menu", "Set purchase date");
+  await pressControls("List menu", "Set purchase date");
   await pickDate("2026-12-31");
 
   expect(await getStoredDates()).toEqual([DECEMBER_NOON, DECEMBER_NOON, null]);
 });
 
 test("Undo gives each item its own date back", async () => {
-  await press("List menu", "Set purchase date");
+  await pressControls("List menu", "Set purchase date");
   await pickDate("2026-12-31");
-  await press("Undo");
+  await pressControls("Undo");
 
   expect(await getStoredItems()).toEqual(items);
 });

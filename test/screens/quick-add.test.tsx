@@ -7,7 +7,7 @@ import {
   fireControlEvent,
   focusField,
   getControl,
-  press,
+  pressControls,
   pressEnter,
   queryControl,
 } from "../support/user-actions";
@@ -56,6 +56,12 @@ test("an invalid line stays in the field with its reason", async () => {
   expect(screen.getByText("A quantity can be at most 9999")).toBeOnTheScreen();
 });
 
+test("unsent text is still there after leaving the list", async () => {
+  await enterText(FIELD, "Milk");
+  await pressControls("Back", /^Weekly/);
+  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("Milk");
+});
+
 describe("preview", () => {
   beforeEach(() => enterText(FIELD, "12 eggs 3.50"));
 
@@ -64,12 +70,12 @@ describe("preview", () => {
   });
 
   test("adds with the other price basis", async () => {
-    await press("Add at €3.50 for all");
+    await pressControls("Add at €3.50 for all");
     expect(screen.getByText("12 pcs for €3.50")).toBeOnTheScreen();
   });
 
   test("adds as typed", async () => {
-    await press("Add as typed");
+    await pressControls("Add as typed");
     expect(await app.getStoredItems()).toMatchObject([buildDraft("12 eggs 3.50")]);
   });
 });
@@ -80,7 +86,7 @@ describe("suggestions", () => {
 
     await focusField(FIELD);
     await enterText(FIELD, "CHÉD");
-    await press("Add Cheddar, Last paid €12.90 per kg · 2 Jan, €4.52");
+    await pressControls("Add Cheddar, Last paid €12.90 per kg · 2 Jan, €4.52");
 
     expect(await app.getStoredItems()).toMatchObject([{ ...CHEDDAR, category: "other" }]);
   });
@@ -98,7 +104,7 @@ describe("suggestions", () => {
     await storeEarlierPurchase(BREAD);
 
     await focusField(FIELD);
-    await press("Bread, €2.50");
+    await pressControls("Bread, €2.50");
 
     expect(await app.getStoredItems()).toMatchObject([BREAD]);
     expect(queryControl("Bread, €2.50")).toBeNull();
@@ -125,7 +131,7 @@ describe("pasting", () => {
     await enterText(FIELD, "Milk\r\n\r\n- Eggs\nBread");
     app.statements.length = 0;
 
-    await press("Leave out Eggs", "Add 2 items");
+    await pressControls("Leave out Eggs", "Add 2 items");
 
     expect(await app.getStoredItems()).toMatchObject([{ name: "Milk" }, { name: "Bread" }]);
     expect(app.statements.filter(({ source }) => source === "COMMIT")).toHaveLength(1);
@@ -138,7 +144,7 @@ describe("pasting", () => {
 
   test("returns a rejected line to the field", async () => {
     await enterText(FIELD, "Milk\n10000 napkins");
-    await press("Add 1 item");
+    await pressControls("Add 1 item");
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("10000 napkins");
   });
@@ -162,10 +168,10 @@ describe("pasting", () => {
       items: [{ ...MILK, boughtAt: NOW }, CHEDDAR, LEMONS],
     });
     await restartApp(app, app.services);
-    await press(/^Source/, "Share", "Back", /^Weekly/);
+    await pressControls(/^Source/, "Share", "Back", /^Weekly/);
 
     await enterText(FIELD, app.services.shareText.mock.calls[0][0]);
-    await press("Add 3 items");
+    await pressControls("Add 3 items");
 
     expect(screen.getByLabelText("Planned €7.92")).toBeOnTheScreen();
     expect(screen.getByLabelText("Spent €0.00")).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import {
   createTemporaryDatabasePath,
   createTestDatabase,
 } from "../support/test-database";
-import { confirmAccountDeletion, getControl, press } from "../support/user-actions";
+import { confirmAccountDeletion, getControl, pressControls } from "../support/user-actions";
 
 jest.mock("expo-splash-screen");
 
@@ -36,7 +36,7 @@ test.each(["loadFonts", "excludeDatabaseFromBackup"])(
     );
     expect(screen.getByText("Steelcart couldn't start")).toBeOnTheScreen();
 
-    await press("Retry");
+    await pressControls("Retry");
 
     expect(getControl(/^Weekly/)).toBeOnTheScreen();
   },
@@ -49,14 +49,14 @@ test("Retry recovers from a failed migration", async () => {
   expect(screen.getByText("Couldn't open your lists")).toBeOnTheScreen();
 
   await database.clearFaults();
-  await press("Retry");
+  await pressControls("Retry");
 
   expect(getControl("Start")).toBeOnTheScreen();
 });
 
 test("a database from a newer version asks for an update, in the cached theme", async () => {
   const app = await renderHome();
-  await press("Settings", "Dark");
+  await pressControls("Settings", "Dark");
   await app.queryColumn("PRAGMA user_version = 99");
 
   const { services } = await restartApp(app);
@@ -76,7 +76,7 @@ test("a failed preference read falls back to the system's theme", async () => {
 test("a database that cannot be opened is erased behind the typed confirmation", async () => {
   const { path } = await renderCorruptFile();
 
-  await press("Erase and start over");
+  await pressControls("Erase and start over");
   await confirmAccountDeletion();
 
   expect(getControl("Start")).toBeOnTheScreen();
@@ -97,7 +97,7 @@ test("damage that startup does not read also leads to the recovery screen", asyn
   );
   await renderApp(database);
 
-  await press(/^Weekly/);
+  await pressControls(/^Weekly/);
 
   expect(getControl("Erase and start over")).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { PALETTES } from "@/lib/theme/tokens";
 import { MILK } from "../support/builders";
 import { renderHome, restartApp } from "../support/render-app";
-import { enterText, getControl, press } from "../support/user-actions";
+import { enterText, getControl, pressControls } from "../support/user-actions";
 
 jest.mock("expo-system-ui");
 
@@ -11,7 +11,7 @@ let app;
 
 beforeEach(async () => {
   app = await renderHome({ items: [MILK] });
-  await press("Settings");
+  await pressControls("Settings");
 });
 
 test("shows the app version", () => {
@@ -20,9 +20,9 @@ test("shows the app version", () => {
 
 describe("changing the currency", () => {
   beforeEach(async () => {
-    await press(/^Currency/);
+    await pressControls(/^Currency/);
     await enterText("Search currencies", "usd");
-    await press("US Dollar, USD");
+    await pressControls("US Dollar, USD");
   });
 
   test("warns with an example before anything changes", async () => {
@@ -31,13 +31,13 @@ describe("changing the currency", () => {
   });
 
   test("changes only the display", async () => {
-    await press("Change currency", "Back");
+    await pressControls("Change currency", "Back");
     expect(getControl("Weekly, 0/1 bought, $2.40")).toBeOnTheScreen();
   });
 });
 
 test("the theme applies at once to text, the root background and native controls", async () => {
-  await press("Dark");
+  await pressControls("Dark");
 
   expect(screen.getByText("Settings")).toHaveStyle({ color: PALETTES.dark.foreground });
   expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(PALETTES.dark.background);
@@ -45,7 +45,7 @@ test("the theme applies at once to text, the root background and native controls
 });
 
 test("a restart never applies the other theme", async () => {
-  await press("Dark");
+  await pressControls("Dark");
   setBackgroundColorAsync.mockClear();
 
   await restartApp(app);
@@ -54,7 +54,7 @@ test("a restart never applies the other theme", async () => {
 });
 
 test("large text scales text, inputs and buttons by 1.3", async () => {
-  await press("Large", "Delete Account");
+  await pressControls("Large", "Delete Account");
 
   expect(screen.getByText("Delete Account?")).toHaveStyle({ fontSize: 24.7, lineHeight: 32.5 });
   expect(screen.getByLabelText("Type DELETE to confirm")).toHaveStyle({ fontSize: 20.8 });
@@ -62,7 +62,7 @@ test("large text scales text, inputs and buttons by 1.3", async () => {
 });
 
 test("large text survives a restart", async () => {
-  await press("Large");
+  await pressControls("Large");
   await restartApp(app);
   expect(screen.getByText("Weekly")).toHaveStyle({ fontSize: 20.8 });
 });

@@ -1,20 +1,20 @@
 import { screen } from "expo-router/testing-library";
 import { renderApp } from "../support/render-app";
 import { createTestDatabase } from "../support/test-database";
-import { enterText, getControl, press } from "../support/user-actions";
+import { enterText, getControl, pressControls } from "../support/user-actions";
 
 test("the profile takes the locale's currency and the system's theme", async () => {
   const locale = { languageTag: "de-CH", decimalSeparator: ".", currencyCode: "CHF" };
   const { repository } = await renderApp(createTestDatabase(), { locale, systemTheme: "dark" });
 
-  await press("Start");
+  await pressControls("Start");
 
   expect(await repository.getProfile()).toMatchObject({ currencyCode: "CHF", theme: "dark" });
 });
 
 test("a currency search without a match says so", async () => {
   await renderApp(createTestDatabase());
-  await press(/^Currency/);
+  await pressControls(/^Currency/);
 
   await enterText("Search currencies", "zzz");
 

@@ -3,12 +3,14 @@ import { AccessibilityInfo } from "react-native";
 import { BREAD, MILK } from "../support/builders";
 import { NOW, renderApp, renderListDetail } from "../support/render-app";
 import { createTestDatabase, dumpTables } from "../support/test-database";
-import { enterText, getControl, pickDate, press } from "../support/user-actions";
+import { enterText, getControl, pickDate, pressControls } from "../support/user-actions";
 
 const MESSAGE = "Couldn't save — storage may be full";
 const MANY_LINES = Array.from({ length: 40 }, (_, index) => `Item ${index}`).join("\n");
 
-/** From List Detail: the controls that lead to a write, its input, and the control that submits it. */
+/**
+ * From List Detail: the controls that lead to a write, its input, and the control that submits it.
+ */
 const WRITES = [
   { name: "new list", path: ["Back", "New list"], input: ["Name", "Party"], submit: "Save" },
   { name: "list edit", path: ["Set budget"], input: ["Budget (optional)", "9"], submit: "Save" },
@@ -57,14 +59,14 @@ function describeScreen() {
 test.each(WRITES)(
   "$name shows one toast, changes nothing, and succeeds once there is space",
   async ({ path = [], input, submit, growsFile }) => {
-    await press(...path);
+    await pressControls(...path);
     if (input) await enterText(...input);
     const screenBefore = describeScreen();
     const tablesBefore = await dumpTables(app);
     if (growsFile) await app.limitFileSize();
     else app.failStatements(/^COMMIT/);
 
-    await press(submit);
+    await pressControls(submit);
 
     expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
     expect(
@@ -74,7 +76,7 @@ test.each(WRITES)(
     expect(await dumpTables(app)).toEqual(tablesBefore);
 
     await app.clearFaults();
-    await press(submit);
+    await pressControls(submit);
 
     expect(await dumpTables(app)).not.toEqual(tablesBefore);
     expect(screen.queryByText(MESSAGE)).toBeNull();
@@ -84,7 +86,7 @@ test.each(WRITES)(
 test("a failed purchase date keeps the menu open", async () => {
   app.failStatements(/^COMMIT/);
 
-  await press("List menu", "Set purchase date");
+  await pressControls("List menu", "Set purchase date");
   await pickDate("2027-01-02");
 
   expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
@@ -92,12 +94,12 @@ test("a failed purchase date keeps the menu open", async () => {
 });
 
 test("a failed Undo can be retried", async () => {
-  await press(/^Edit Bread/, "Delete");
+  await pressControls(/^Edit Bread/, "Delete");
   app.failStatements(/^COMMIT/);
-  await press("Undo");
+  await pressControls("Undo");
 
   await app.clearFaults();
-  await press("Retry");
+  await pressControls("Retry");
 
   expect(await app.getStoredItems()).toEqual(app.items);
 });
@@ -107,7 +109,7 @@ test("a failed Start stays on first run", async () => {
   const { failStatements } = await renderApp(createTestDatabase());
   failStatements(/^COMMIT/);
 
-  await press("Start");
+  await pressControls("Start");
 
   expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
   expect(getControl("Start")).toBeOnTheScreen();

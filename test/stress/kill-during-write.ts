@@ -1,4 +1,7 @@
-/** Kills its own child process during a write, and checks that the write happened wholly or not at all. */
+/**
+ * Kills its own child process during a write, and checks that the write happened wholly or not at
+ * all.
+ */
 import assert from "node:assert/strict";
 import { fork } from "node:child_process";
 import { once } from "node:events";

@@ -36,7 +36,9 @@ export function buildListInput(fields = {}) {
   return { name: "Weekly", type: "groceries", budget: null, note: null, ...fields };
 }
 
-/** Stores a list. An item with `boughtAt`, a Date or a local date string, is stored as bought then. */
+/**
+ * Stores a list. An item with `boughtAt`, a Date or a local date string, is stored as bought then.
+ */
 export async function storeList(repository, { items = [], ...fields } = {}) {
   const list = await repository.createList(buildListInput(fields));
   const storedItems = await repository.addItems(

@@ -3,7 +3,10 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
-/** Runs `expo prebuild` on a copy of the configuration before the tests, and returns the output directory. */
+/**
+ * Runs `expo prebuild` on a copy of the configuration before the tests, and returns the output
+ * directory.
+ */
 export function prebuildBeforeAll(platform) {
   const projectDirectory = mkdtempSync(join(tmpdir(), "steelcart-prebuild-"));
 

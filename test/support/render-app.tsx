@@ -7,7 +7,7 @@ import { preferenceCache } from "@/lib/platform/preference-cache";
 import { storeList } from "./builders";
 import "./native-styles";
 import { createDatabaseWithProfile } from "./test-database";
-import { flushUpdates, press } from "./user-actions";
+import { flushUpdates, pressControls } from "./user-actions";
 
 /** Saturday 9 January 2027, 15:00 local time. */
 export const NOW = new Date(2027, 0, 9, 15);
@@ -73,6 +73,6 @@ export async function renderHome(listFields, options) {
 
 export async function renderListDetail(listFields, options) {
   const app = await renderHome(listFields, options);
-  await press(/, \d+\/\d+ bought/);
+  await pressControls(/, \d+\/\d+ bought/);
   return app;
 }

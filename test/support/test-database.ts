@@ -17,7 +17,9 @@ export function createTemporaryDatabasePath() {
   return join(directory, "steelcart.db");
 }
 
-/** The production repository on real SQLite, in memory unless `path` is given, with fault controls. */
+/**
+ * The production repository on real SQLite, in memory unless `path` is given, with fault controls.
+ */
 export function createTestDatabase({ path, ...repositoryOptions } = {}) {
   const statements = [];
   let fault = null;

@@ -20,7 +20,9 @@ export async function runAction(action) {
   await flushUpdates();
 }
 
-/** Matches the accessibility label alone. A role query would also match any text inside a control. */
+/**
+ * Matches the accessibility label alone. A role query would also match any text inside a control.
+ */
 function queryControls(label, rolePattern = CONTROL_ROLES) {
   return screen
     .queryAllByLabelText(label)
@@ -47,7 +49,7 @@ export function getControl(label) {
 }
 
 /** Presses each named control in turn. */
-export async function press(...names) {
+export async function pressControls(...names) {
   for (const name of names) {
     await fireEvent.press(getControl(name), { nativeEvent: {} });
     await flushUpdates();
@@ -55,7 +57,7 @@ export async function press(...names) {
 }
 
 /** Presses twice before the app has handled the first press. */
-export async function doublePress(name) {
+export async function doublePressControl(name) {
   const { onClick } = getControl(name).props;
   await runAction(() => {
     onClick({ nativeEvent: {} });
@@ -89,13 +91,16 @@ export async function addItemByLine(line) {
   await pressEnter("Add an item");
 }
 
-/** `dateText` is yyyy-MM-dd. Android's dialog confirms by itself; iOS's inline picker needs the button. */
+/**
+ * `dateText` is yyyy-MM-dd. Android's dialog confirms by itself; iOS's inline picker needs the
+ * button.
+ */
 export async function pickDate(dateText) {
   await enterText("Date", dateText);
-  if (Platform.OS === "ios") await press("Set date");
+  if (Platform.OS === "ios") await pressControls("Set date");
 }
 
 export async function confirmAccountDeletion() {
   await enterText("Type DELETE to confirm", "DELETE");
-  await press("Delete everything");
+  await pressControls("Delete everything");
 }

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { INPUT_ERROR_MESSAGES } from "@/lib/domain/parse-result";
 import { parseItemLines } from "@/lib/domain/quick-add/item-lines";
 import { SEED } from "../support/arbitraries";
-import { buildDraft, buildListInput, PREFERENCES } from "../support/builders";
+import { buildDraft, buildListInput, MILK, PREFERENCES } from "../support/builders";
 import { createInMemoryRepository } from "../support/node-repository";
 
 function parseNames(text) {
@@ -84,12 +84,23 @@ test.each([
   ["0 milk", "number_not_positive"],
   ["1,250 kg flour", "quantity_ambiguous"],
   ["car €1000000.01", "price_too_large"],
+  ["TV 1 299,00", "price_ambiguous"],
+  ["TV €1 299.00", "price_ambiguous"],
   ["milk @1.234", "money_ambiguous"],
   ["[ ] Car — 1 pcs — €2,000,000.00", "price_too_large"],
   ["a".repeat(81), "item_name_too_long"],
   ["-", "name_empty"],
 ])("rejects %j with %s", (text, error) => {
   expect(parseItemLines(text, ".")).toEqual([{ ok: false, error }]);
+});
+
+test.each([
+  "[x] Milk - 2 pcs - €2.40",
+  "[X] Milk – 2 pcs – EUR 2.40",
+  "> > [ ] Milk — 2 pcs — €2.40",
+  "[\u00a0] Milk\u00a0—  2\u00a0pcs -- €2.40",
+])("reads the amount of the altered shared line %j as its line total", (text) => {
+  expect(parseItemLines(text, ".")).toEqual([{ ok: true, value: MILK }]);
 });
 
 test("splits on any line ending and skips empty lines", () => {

@@ -10,10 +10,15 @@ export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
 /** Zero-width spaces and direction marks, which messaging apps add to copied text. */
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 
+/** The "> " of a quoted e-mail. */
+const QUOTE_PREFIX = /^\s*(?:>+(?:\s|$))+/;
+
 /** No longer line can hold a valid name; the bound keeps pattern matching cheap. */
 const MAX_LINE_LENGTH = 300;
 
-/** Returns the non-empty lines that stand for items, or an error when `text` exceeds a paste limit. */
+/**
+ * Returns the non-empty lines that stand for items, or an error when `text` exceeds a paste limit.
+ */
 export function splitItemLines(text: string): ParseResult<string[]> {
   // A code point takes at most two UTF-16 units, so huge input is refused without being counted.
   if (text.length > 2 * MAX_PASTE_LENGTH || countCodePoints(text) > MAX_PASTE_LENGTH)
@@ -21,7 +26,7 @@ export function splitItemLines(text: string): ParseResult<string[]> {
   const lines = removeSharedTitleAndTotal(
     text
       .split(LINE_BREAK)
-      .map((line) => line.replace(INVISIBLE_MARKS, "").trim())
+      .map((line) => line.replace(INVISIBLE_MARKS, "").replace(QUOTE_PREFIX, "").trim())
       .filter((line) => line !== ""),
   );
   return lines.length > MAX_PASTE_LINE_COUNT

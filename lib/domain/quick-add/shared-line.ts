@@ -8,8 +8,11 @@ import { getThousandfoldUnit, normalizePriceBasis } from "../price-basis";
 import { parseItemName } from "../text";
 import { calculateLineTotal, divideRoundingHalfUp, PRICE_DIVISORS } from "../totals";
 
+/** SMS gateways and editors replace the em dash with a shorter one. */
+const DASH = "\\s{1,3}[—–-]{1,2}\\s{1,3}";
+
 const SHARED_ITEM_LINE = new RegExp(
-  `^\\[[ xX]\\] (.{1,300}) — (\\S+) (${ITEM_UNITS.join("|")})(?: — ([^—]+))?$`,
+  `^\\[[\\sxX]?\\]\\s(.{1,300})${DASH}(\\S+)\\s(${ITEM_UNITS.join("|")})(?:${DASH}([^—]+))?$`,
 );
 
 export function isSharedItemLine(line: string): boolean {
@@ -21,7 +24,9 @@ const TOTAL_PREFIX = "Total: ";
 /** "Total: €0.00", with or without a budget. */
 const ZERO_TOTAL_LINE = /^Total: [^\d%]*0(?:[.,]00)?[^\d%]*(?: \(Budget: .+\))?$/;
 
-/** A shared list runs from the title above its first item line to its Total line. Removes those two. */
+/**
+ * A shared list runs from the title above its first item line to its Total line. Removes those two.
+ */
 export function removeSharedTitleAndTotal(lines: string[]): string[] {
   const isEmptySharedList =
     lines.length === 2 && ZERO_TOTAL_LINE.test(normalizeNumberText(lines[1] ?? ""));

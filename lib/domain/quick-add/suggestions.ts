@@ -75,7 +75,9 @@ function buildDraft(name: string, typed: TypedItem | null, history: ItemHistory 
   return { name, ...quantity, unitPrice: null, priceBasis: "per_unit" };
 }
 
-/** Returns `histories` in their order, then dictionary products. `typed` is null for an empty field. */
+/**
+ * Returns `histories` in their order, then dictionary products. `typed` is null for an empty field.
+ */
 export function buildSuggestions(typed: TypedItem | null, histories: ItemHistory[]): Suggestion[] {
   // `histories` can still belong to the previous keystroke.
   const searchKey = buildNameKey(typed?.draft.name ?? "");

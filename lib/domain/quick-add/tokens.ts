@@ -49,6 +49,8 @@ export type PriceToken = {
   numberText: string;
   /** What the text says the price is for, or null for a bare price. */
   pricedPer: ItemUnit | "total" | null;
+  /** In "TV 1 299.00", the number before the price could be its thousands. */
+  isAmbiguous: boolean;
 };
 
 function findUnit(word: string): ItemUnit | undefined {
@@ -88,7 +90,9 @@ export function findPriceToken(text: string): PriceToken | null {
   const hasTwoDecimals = /[.,]\d\d$/.test(normalizeNumberText(number));
   if (!lead.includes("@") && !prefix && !suffix && !hasTwoDecimals) return null;
 
-  const token = { remainingText: trimSeparators(rest), numberText: number };
+  const isAmbiguous =
+    lead === " " && !prefix && /[ @]\p{Sc}?\d{1,3}$/u.test(rest) && /^\d{3}\b/.test(number);
+  const token = { remainingText: trimSeparators(rest), numberText: number, isAmbiguous };
   if (each) return { ...token, pricedPer: "pcs" };
   if (!unit) return { ...token, pricedPer: lead.toLowerCase() === " for " ? "total" : null };
   const pricedPer = findUnit(unit);

@@ -1,7 +1,7 @@
 import type { ItemDraft, ItemUnit, PriceBasis } from "../entities";
 import { MILLI_PER_UNIT } from "../limits";
 import { parsePriceInput, parseQuantityInput } from "../number-input";
-import { acceptValue, type ParseResult } from "../parse-result";
+import { acceptValue, type ParseResult, rejectInput } from "../parse-result";
 import { getThousandfoldUnit, normalizePriceBasis } from "../price-basis";
 import { collapseWhitespace, parseItemName } from "../text";
 import { findPriceToken, findQuantityToken, type PriceToken, type QuantityToken } from "./tokens";
@@ -14,7 +14,7 @@ type TypedLineParts = {
   nameText: string;
   quantity: QuantityToken | null;
   unit: ItemUnit;
-  priceText: string;
+  price: PriceToken | null;
   priceBasis: PriceBasis;
 };
 
@@ -32,7 +32,7 @@ function splitQuantity(text: string, defaultUnit: ItemUnit): TypedLineParts {
     nameText: quantity?.remainingText ?? text,
     quantity,
     unit: quantity ? (quantity.unit ?? "pcs") : defaultUnit,
-    priceText: "",
+    price: null,
     priceBasis: "per_unit",
   };
 }
@@ -48,18 +48,19 @@ export function splitTypedLine(line: string): TypedLineParts {
       pricedPer && pricedPer !== "total" ? pricedPer : "pcs",
     );
     const priceBasis = inferPriceBasis(pricedPer, parts.unit);
-    if (priceBasis) return { ...parts, priceText: price.numberText, priceBasis };
+    if (priceBasis) return { ...parts, price, priceBasis };
   }
   return splitQuantity(text, "pcs");
 }
 
 export function parseTypedLine(line: string, decimalSeparator: string): ParseResult<ItemDraft> {
-  const { nameText, quantity, unit, priceText, priceBasis } = splitTypedLine(line);
+  const { nameText, quantity, unit, price, priceBasis } = splitTypedLine(line);
   const name = parseItemName(nameText);
   if (!name.ok) return name;
   const quantityMilli = parseQuantityInput(quantity?.numberText ?? "1", decimalSeparator);
   if (!quantityMilli.ok) return quantityMilli;
-  const unitPrice = parsePriceInput(priceText);
+  if (price?.isAmbiguous) return rejectInput("price_ambiguous");
+  const unitPrice = parsePriceInput(price?.numberText ?? "");
   if (!unitPrice.ok) return unitPrice;
   return acceptValue(
     normalizePriceBasis({

@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
 import type { PreviewOptions } from "@/dev/preview-options";
 
-/** Every test fails on a request beyond the app's own files, an uncaught error or a console error. */
+/**
+ * Every test fails on a request beyond the app's own files, an uncaught error or a console error.
+ */
 export const test = baseTest.extend({
   page: async ({ page, context, baseURL }, use) => {
     const violations: string[] = [];

@@ -18,7 +18,9 @@ declare global {
   var itemRowRenders: { changed: number; unchanged: number };
 }
 
-/** Counts ItemRow re-renders in `itemRowRenders`, through the hook that React offers its DevTools. */
+/**
+ * Counts ItemRow re-renders in `itemRowRenders`, through the hook that React offers its DevTools.
+ */
 export async function installRenderCounter(page: Page): Promise<void> {
   await page.addInitScript(() => {
     const PERFORMED_WORK_FLAG = 1;
@@ -58,7 +60,9 @@ export async function countRowRenders(
 
 type ScrollResult = { maxMountedRowCount: number; scrolledDistance: number };
 
-/** Scrolls a list in steps of `stepDistance` until it has stopped growing, and counts mounted rows. */
+/**
+ * Scrolls a list in steps of `stepDistance` until it has stopped growing, and counts mounted rows.
+ */
 export async function scrollThroughRows(
   page: Page,
   rowSelector: string,

@@ -1,4 +1,6 @@
-/** Every screen, sheet, dialog and state. Screenshots and the accessibility audit both visit them. */
+/**
+ * Every screen, sheet, dialog and state. Screenshots and the accessibility audit both visit them.
+ */
 import { fillField, injectFaults, longPressButton, type Scene, scrollDown } from "./scene-steps";
 
 const WEEKLY = /^Weekly, /;
