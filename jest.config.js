@@ -40,6 +40,7 @@ function createProject(platform) {
 
 module.exports = {
   globalSetup: "./test/support/compile-styles.js",
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test of a worker transforms every route.
+  testTimeout: 300_000,
   projects: [createProject("ios"), createProject("android")],
 };

@@ -27,7 +27,8 @@ export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): R
   const shopAgain = useShopAgain(list.id);
   const setBoughtDate = useWriteOnce(useSetBoughtDate(list.id), onClose);
   const boughtItems = items.filter((item) => item.bought);
-  const [boughtAt, setBoughtAt] = useState(boughtItems[0]?.boughtAt ?? null);
+  const [pickedBoughtAt, setPickedBoughtAt] = useState<string | null>(null);
+  const shownBoughtAt = pickedBoughtAt ?? boughtItems[0]?.boughtAt ?? null;
 
   function openListForm(): void {
     onClose();
@@ -35,17 +36,19 @@ export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): R
   }
 
   // After a failed write the menu returns, and the picker reopens on the picked date.
-  async function handleDatePick(pickedBoughtAt: string): Promise<void> {
-    setBoughtAt(pickedBoughtAt);
+  async function handleDatePick(boughtAt: string): Promise<void> {
+    setPickedBoughtAt(boughtAt);
     setStep("savingDate");
-    await setBoughtDate({ boughtItems, boughtAt: pickedBoughtAt });
+    await setBoughtDate({ boughtItems, boughtAt });
     setStep("menu");
   }
 
   // Android's picker would open its dialog again if it stayed mounted during the write.
   if (step === "savingDate") return null;
-  if (step === "pickingDate" && boughtAt)
-    return <PurchaseDatePicker boughtAt={boughtAt} onPick={handleDatePick} onClose={onClose} />;
+  if (step === "pickingDate" && shownBoughtAt)
+    return (
+      <PurchaseDatePicker boughtAt={shownBoughtAt} onPick={handleDatePick} onClose={onClose} />
+    );
 
   return (
     <ListMenu list={list} onClose={onClose} onDeleted={navigateBack}>
@@ -63,7 +66,7 @@ export function ListDetailMenu({ list, items, onClose }: ListDetailMenuProps): R
       />
       <Divider className="mx-5 my-1" />
       {items.length > 0 && <MenuItem icon={RepeatIcon} label="Shop again" onPress={shopAgain} />}
-      {boughtAt !== null && (
+      {shownBoughtAt !== null && (
         <MenuItem
           icon={CalendarIcon}
           label="Set purchase date"

@@ -1,25 +1,20 @@
 /**
- * After a long touch, a browser clicks whatever is under the finger, such as the scrim of the menu
- * that the touch opened. A phone delivers a touch only to the view in which it started.
+ * A browser ends a long press with a click, on the pressed row or on the scrim of the menu that the
+ * press opened. A phone cancels that touch, so the preview drops a click when a modal opened during it.
  */
 export function suppressStrayClicks(): void {
-  let touchedNode: Node | null = null;
-  document.addEventListener(
-    "pointerdown",
-    (event) => {
-      touchedNode = event.pointerType === "touch" ? (event.target as Node) : null;
-    },
-    { capture: true },
-  );
-  document.addEventListener(
-    "click",
-    (event) => {
-      const clickedNode = event.target as Node;
-      const isStray =
-        touchedNode && !clickedNode.contains(touchedNode) && !touchedNode.contains(clickedNode);
-      touchedNode = null;
-      if (isStray) event.stopPropagation();
-    },
-    { capture: true },
-  );
+  const countModals = (): number => document.querySelectorAll('[role="dialog"]').length;
+  let modalCountAtPress = 0;
+
+  function recordPress(): void {
+    modalCountAtPress = countModals();
+  }
+
+  function filterClick(event: MouseEvent): void {
+    const isFromPointer = event.detail > 0;
+    if (isFromPointer && countModals() > modalCountAtPress) event.stopPropagation();
+  }
+
+  document.addEventListener("pointerdown", recordPress, { capture: true });
+  document.addEventListener("click", filterClick, { capture: true });
 }

@@ -141,4 +141,4 @@ test("4,000 overlapping random operations agree with the reference model", async
     expect(await queryColumn("PRAGMA foreign_key_check")).toEqual([]);
     expect(await queryColumn("PRAGMA integrity_check")).toEqual(["ok"]);
   }
-}, 180_000);
+});

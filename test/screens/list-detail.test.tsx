@@ -24,6 +24,21 @@ describe("marking an item bought", () => {
     expect(screen.getByLabelText("Spent €2.40")).toBeOnTheScreen();
   });
 
+  test("reaches a menu that was opened before the write finished", async () => {
+    const { repository } = await renderListDetail({ items: [MILK] });
+    const { setItemBought } = repository;
+    jest.spyOn(repository, "setItemBought").mockImplementation(async (...args) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return setItemBought(...args);
+    });
+
+    await pressControls("Milk", "List menu");
+
+    expect(
+      await screen.findByLabelText("Set purchase date", {}, { timeout: 2000 }),
+    ).toBeOnTheScreen();
+  });
+
   test("plays a haptic", async () => {
     const { services } = await renderListDetail({ items: [MILK] });
     await pressControls("Milk");
