@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { LucideIcon } from "./icons";
 import { Text } from "./text";
-import { useAppTheme } from "./theme-context";
+import { useAppTheme, useIsCompactLayout } from "./theme-context";
 
 /** Hexadecimal alpha of 13%. */
 const TINT_ALPHA = "21";
@@ -13,8 +13,10 @@ type IconTileProps = {
   color?: string;
 };
 
-export function IconTile({ icon: Icon, color }: IconTileProps): ReactElement {
+/** Decorative, so a compact layout gives its width to the text. */
+export function IconTile({ icon: Icon, color }: IconTileProps): ReactElement | null {
   const { colors } = useAppTheme();
+  if (useIsCompactLayout()) return null;
   const iconColor = color ?? colors.link;
   return (
     <View

@@ -73,7 +73,7 @@ export function ToastHost(): ReactElement {
   const bottomBarHeight = useBottomBarHeight();
   const areaStyle = useIsModalOpen()
     ? { height: topAreaHeight }
-    : { flex: 1, marginBottom: bottomBarHeight };
+    : { flex: 1, minHeight: topAreaHeight, marginBottom: bottomBarHeight };
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS.standard;
 
   return (

@@ -111,5 +111,9 @@ export function formatPaidPrice(paidPrice: PaidPrice, money: MoneyFormat, today:
   const parts = ["Last paid", money.formatAmount(paidPrice.unitPrice)];
   if (paidPrice.priceBasis === "total") parts.push(`for ${formatQuantity(paidPrice, money)}`);
   else if (paidPrice.unit !== "pcs") parts.push(formatPriceBasis(paidPrice, money));
-  return `${parts.join(" ")} · ${formatShortDate(new Date(paidPrice.boughtAt), today)}`;
+  const unbreakableDate = formatShortDate(new Date(paidPrice.boughtAt), today).replaceAll(
+    " ",
+    "\u00a0",
+  );
+  return `${parts.join(" ")} · ${unbreakableDate}`;
 }
