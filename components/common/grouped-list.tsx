@@ -5,9 +5,7 @@ import { GroupHeading } from "@/components/ui/group-heading";
 import { useMoneyFormat } from "@/hooks/use-settings";
 import type { GroupedRow } from "@/lib/domain/grouped-rows";
 
-/**
- * Without a bound, a fast scroll through a growing list leaves ever more rows mounted off screen.
- */
+/** FlashList mounts extra rows during a fast scroll. Without a bound it keeps them all. */
 const MAX_RECYCLED_ROW_COUNT = 16;
 
 type GroupedListProps<T> = Omit<FlashListProps<GroupedRow<T>>, "data" | "renderItem"> & {

@@ -67,25 +67,15 @@ async function resolveCategory(
   return { category, categoryPickedAt: item.categoryPickedAt };
 }
 
-async function applyItemChanges(
+function resolveBoughtState(
   context: QueryContext,
   item: Item,
-  changes: ItemChanges,
-): Promise<void> {
-  const { pickedCategory: _pickedCategory, bought = item.bought, boughtAt, ...fields } = changes;
-  const updatedItem: Item = normalizePriceBasis({
-    ...item,
-    ...fields,
-    ...(await resolveCategory(context, item, changes)),
+  { bought = item.bought, boughtAt }: ItemChanges,
+): Pick<Item, "bought" | "boughtAt"> {
+  return {
     bought,
     boughtAt: bought ? (boughtAt ?? item.boughtAt ?? context.getTimestamp()) : null,
-  });
-  const { id, listId, ...columns } = updatedItem;
-  await context.db
-    .update(items)
-    .set({ ...columns, nameKey: buildNameKey(columns.name) })
-    .where(eq(items.id, id));
-  await markListUpdated(context, listId);
+  };
 }
 
 export async function updateItem(
@@ -93,7 +83,19 @@ export async function updateItem(
   itemId: string,
   changes: ItemChanges,
 ): Promise<void> {
-  await applyItemChanges(context, await requireItem(context, itemId), changes);
+  const item = await requireItem(context, itemId);
+  const { pickedCategory: _pickedCategory, ...fields } = changes;
+  const { id, listId, ...columns } = normalizePriceBasis<Item>({
+    ...item,
+    ...fields,
+    ...(await resolveCategory(context, item, changes)),
+    ...resolveBoughtState(context, item, changes),
+  });
+  await context.db
+    .update(items)
+    .set({ ...columns, nameKey: buildNameKey(columns.name) })
+    .where(eq(items.id, id));
+  await markListUpdated(context, listId);
 }
 
 /** Writes the target state, so a repeated call keeps `boughtAt`. */
@@ -103,7 +105,12 @@ export async function setItemBought(
   bought: boolean,
 ): Promise<Item> {
   const previousItem = await requireItem(context, itemId);
-  await applyItemChanges(context, previousItem, { bought });
+  // Setting only these columns spares SQLite from rewriting the other indexes.
+  await context.db
+    .update(items)
+    .set(resolveBoughtState(context, previousItem, { bought }))
+    .where(eq(items.id, itemId));
+  await markListUpdated(context, previousItem.listId);
   return previousItem;
 }
 
