@@ -13,12 +13,13 @@ const HISTORY_QUERY_OPTIONS = { keepsPreviousData: true, cacheTimeMs: 0 };
 
 export function useSuggestions(typed: TypedItem): Suggestion[] {
   const { name } = typed.draft;
-  const { data } = useDataQuery(
+  const { data, isError } = useDataQuery(
     ["itemHistory", name],
     (repository) => repository.searchItemHistory(name),
     HISTORY_QUERY_OPTIONS,
   );
-  return buildSuggestions(typed, data ?? []);
+  // Dictionary rows wait for the history, which would otherwise replace them under the finger.
+  return data || isError ? buildSuggestions(typed, data ?? []) : [];
 }
 
 export function useFrequentItems(listId: string): Suggestion[] {
