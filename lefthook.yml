@@ -1,7 +1,7 @@
 pre-commit:
   commands:
     biome:
-      glob: "*.{js,ts,tsx,json,css}"
+      glob: "*.{js,ts,tsx,json,css,md}"
       run: npx biome check --write --no-errors-on-unmatched {staged_files}
       stage_fixed: true
 
