@@ -42,5 +42,6 @@ module.exports = {
   globalSetup: "./test/support/compile-styles.js",
   // With an empty cache, the first screen test of a worker transforms every route.
   testTimeout: 300_000,
+  workerGracefulExitTimeout: 5000,
   projects: [createProject("ios"), createProject("android")],
 };
