@@ -7,7 +7,7 @@ import { offerUndo } from "./toasts";
 import { type ReadState, useSnapshotQuery } from "./use-data-query";
 import { ignoreError, useServices } from "./use-services";
 import { useMoneyFormat } from "./use-settings";
-import { useWrite, type Write } from "./use-write";
+import { useUndoWrite, useWrite, type Write } from "./use-write";
 
 type BoughtDateChange = { boughtItems: Item[]; boughtAt: string };
 
@@ -30,9 +30,7 @@ export function useUpdateItem(itemId: string): Write<ItemChanges> {
 
 export function useDeleteItem(): Write<string, Item> {
   const money = useMoneyFormat();
-  const restoreItem = useWrite((repository, item: Item) => repository.restoreItem(item), {
-    meta: { offersRetry: true },
-  });
+  const restoreItem = useUndoWrite((repository, item: Item) => repository.restoreItem(item));
   return useWrite((repository, itemId: string) => repository.deleteItem(itemId), {
     onSuccess: (item) => offerUndo(formatDeletedMessage(item, money), () => restoreItem(item)),
   });
@@ -40,9 +38,8 @@ export function useDeleteItem(): Write<string, Item> {
 
 export function useSetBoughtDate(listId: string): Write<BoughtDateChange> {
   const { getCurrentTime } = useServices();
-  const restoreDates = useWrite(
-    (repository, dates: BoughtDate[]) => repository.setBoughtDates(listId, dates),
-    { meta: { offersRetry: true } },
+  const restoreDates = useUndoWrite((repository, dates: BoughtDate[]) =>
+    repository.setBoughtDates(listId, dates),
   );
   return useWrite(
     (repository, { boughtItems, boughtAt }: BoughtDateChange) =>

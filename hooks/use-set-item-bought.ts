@@ -6,7 +6,7 @@ import { offerUndo } from "./toasts";
 import { buildListDetailKey } from "./use-lists";
 import { ignoreError, useServices } from "./use-services";
 import { useMoneyFormat } from "./use-settings";
-import { useWrite } from "./use-write";
+import { useUndoWrite, useWrite } from "./use-write";
 
 type BoughtChange = { itemId: string; bought: boolean };
 
@@ -28,11 +28,8 @@ export function useSetItemBought(listId: string): (itemId: string, bought: boole
     );
   }
 
-  const restorePurchase = useWrite(
-    (repository, { id, boughtAt }: Item) => repository.updateItem(id, { bought: true, boughtAt }),
-    {
-      meta: { offersRetry: true },
-    },
+  const restorePurchase = useUndoWrite((repository, { id, boughtAt }: Item) =>
+    repository.updateItem(id, { bought: true, boughtAt }),
   );
 
   const setItemBought = useWrite(

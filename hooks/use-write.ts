@@ -26,6 +26,13 @@ export function useWrite<Variables, Result>(
     );
 }
 
+/** For the action of an Undo toast. The toast is gone by then, so a failure offers Retry. */
+export function useUndoWrite<Variables>(
+  writeData: (repository: Repository, variables: Variables) => Promise<void>,
+): Write<Variables> {
+  return useWrite(writeData, { meta: { offersRetry: true } });
+}
+
 /** For a form or menu that `onSuccess` closes: ignores further calls unless `write` has failed. */
 export function useWriteOnce<Variables, Result>(
   write: Write<Variables, Result>,
