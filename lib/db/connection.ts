@@ -1,9 +1,7 @@
 import { UnsupportedSchemaError } from "@/lib/domain/repository";
 import type { SqlConnection, SqlDriver } from "./driver";
 
-/**
- * An upper bound. With the default of 2,000, copying a long list spills pages before it commits.
- */
+/** An upper bound, sized to hold the index pages that a year of spending reads. */
 const PAGE_CACHE_KIB = 32_000;
 
 /** Cascades deletes, and overwrites deleted rows with zeros. Has no effect inside a transaction. */
